@@ -1,0 +1,34 @@
+const restrictImports = patterns => ({
+    'no-restricted-imports': ['error', { patterns: ['**/dev/**', '**/test/**', ...patterns] }],
+})
+
+const uiLayers = ['@ripline/screens/*', '@ripline/components/*', '@ripline/hooks/*']
+
+module.exports = {
+    root: true,
+    extends: '@react-native',
+    ignorePatterns: ['/.output', '/android', '/ios', '/server', '*.generated.ts'],
+    rules: {
+        'no-void': ['error', { allowAsStatement: true }],
+        'react/no-unstable-nested-components': ['error', { allowAsProps: true }],
+    },
+    // Imports point one way: screens -> components and hooks -> store -> services and domain.
+    overrides: [
+        { files: ['src/**', 'index.js'], rules: restrictImports([]) },
+        {
+            files: ['src/components/**', 'src/hooks/**'],
+            rules: restrictImports(['@ripline/screens/*']),
+        },
+        { files: ['src/store/**'], rules: restrictImports(uiLayers) },
+        { files: ['src/services/**'], rules: restrictImports([...uiLayers, '@ripline/store/*']) },
+        {
+            files: ['src/domain/**'],
+            rules: restrictImports([
+                ...uiLayers,
+                '@ripline/store/*',
+                '@ripline/services/*',
+                'react',
+            ]),
+        },
+    ],
+}

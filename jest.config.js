@@ -1,0 +1,25 @@
+const untranspiledPackages = [
+    'react-native',
+    '@react-native',
+    '@react-navigation',
+    '@shopify/flash-list',
+    'gifted-charts-core',
+    'immer',
+    'react-redux',
+    'uuid',
+]
+
+module.exports = {
+    preset: '@react-native/jest-preset',
+    resolver: 'react-native-reanimated/jest/resolver',
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/test/setup.js'],
+    transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer' },
+    transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
+    moduleNameMapper: {
+        // Metro resolves this entry to its source; the CommonJS build has no compiled worklets.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+            'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+}
