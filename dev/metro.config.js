@@ -1,0 +1,22 @@
+const path = require('node:path')
+
+const { mergeConfig } = require('@react-native/metro-config')
+
+const phoneConfig = require('../metro.config')
+
+/** Bundles the browser preview. `react-native` to `react-native-web` is the only alias. */
+module.exports = mergeConfig(phoneConfig, {
+    projectRoot: path.resolve(__dirname, '..'),
+    resolver: {
+        platforms: ['web'],
+        resolverMainFields: ['browser', 'module', 'main'],
+        unstable_conditionNames: ['browser'],
+        resolveRequest: (context, moduleName, platform) =>
+            context.resolveRequest(
+                { ...context, preferNativePlatform: false },
+                moduleName === 'react-native' ? 'react-native-web' : moduleName,
+                platform,
+            ),
+    },
+    transformer: { assetRegistryPath: 'react-native-web/asset-registry' },
+})
