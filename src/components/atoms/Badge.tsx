@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native'
+
+import { type ColorName, getTint, radii, spacing, useTheme } from '@ripline/theme'
+
+import Icon, { type IconName } from './Icon'
+import Text from './Text'
+
+interface BadgeProps {
+    label: string
+    /** `primary` is a solid fill; every other colour is text on its own tint. */
+    color?: ColorName
+    icon?: IconName
+}
+
+export default function Badge({ label, color = 'textMuted', icon }: BadgeProps) {
+    const { colors } = useTheme()
+    const isSolid = color === 'primary'
+    const labelColor = isSolid ? 'onPrimary' : color
+    return (
+        <View
+            style={[
+                styles.badge,
+                { backgroundColor: isSolid ? colors.primary : getTint(colors[color]) },
+            ]}
+        >
+            {icon && <Icon name={icon} size={13} color={labelColor} />}
+            <Text variant="badge" color={labelColor} style={styles.label}>
+                {label}
+            </Text>
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    badge: {
+        maxWidth: '100%',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.xs,
+        paddingHorizontal: spacing.sm,
+        paddingVertical: 2,
+        borderRadius: radii.badge,
+    },
+    label: { flexShrink: 1 },
+})

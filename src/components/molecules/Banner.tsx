@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native'
+
+import Icon, { type IconName } from '@ripline/components/atoms/Icon'
+import Text from '@ripline/components/atoms/Text'
+import Touchable from '@ripline/components/atoms/Touchable'
+import { getTint, radii, sizes, spacing, useTheme } from '@ripline/theme'
+
+interface BannerProps {
+    message: string
+    tone?: keyof typeof TONES
+    icon?: IconName
+    action?: { label: string; onPress: () => void }
+}
+
+const TONES = {
+    offline: { color: 'info', icon: 'cloud-off-outline' },
+    info: { color: 'info', icon: 'information-outline' },
+    success: { color: 'success', icon: 'check-circle-outline' },
+    warning: { color: 'warning', icon: 'alert-outline' },
+    error: { color: 'error', icon: 'alert-circle-outline' },
+} as const
+
+export default function Banner({ message, tone = 'info', icon, action }: BannerProps) {
+    const { colors } = useTheme()
+    const { color, icon: toneIcon } = TONES[tone]
+    return (
+        <View style={[styles.banner, { backgroundColor: getTint(colors[color]) }]}>
+            <Icon name={icon ?? toneIcon} size={18} color={color} />
+            <Text
+                role={tone === 'error' || tone === 'warning' ? 'alert' : 'status'}
+                aria-live="polite"
+                color={color}
+                style={styles.message}
+            >
+                {message}
+            </Text>
+            {action && (
+                <Touchable onPress={() => action.onPress()} style={styles.action}>
+                    <Text variant="control" color={color} align="right">
+                        {action.label}
+                    </Text>
+                </Touchable>
+            )}
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    banner: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        paddingHorizontal: 14,
+        borderRadius: radii.tile,
+    },
+    message: { flex: 1, paddingVertical: spacing.sm + 2 },
+    action: {
+        minWidth: sizes.touchTarget,
+        maxWidth: '40%',
+        minHeight: sizes.touchTarget,
+        justifyContent: 'center',
+    },
+})

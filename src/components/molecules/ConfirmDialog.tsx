@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react'
+import { ScrollView, View } from 'react-native'
+import Animated from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import Button, { type ButtonProps } from '@ripline/components/atoms/Button'
+import Text from '@ripline/components/atoms/Text'
+import { useEntranceAnimation } from '@ripline/hooks/useEntranceAnimation'
+import { createStylesHook, radii, spacing } from '@ripline/theme'
+
+import Overlay from './Overlay'
+
+export interface ConfirmDialogProps {
+    visible: boolean
+    title: string
+    message?: string
+    confirmLabel: string
+    cancelLabel?: string
+    destructive?: boolean
+    /** Shows progress on the confirm button and blocks the other choices. */
+    loading?: boolean
+    /** A third choice, between confirm and cancel. */
+    alternative?: ButtonProps
+    onConfirm: () => void
+    onCancel: () => void
+    children?: ReactNode
+}
+
+const ZOOM_IN = { from: { transform: [{ scale: 0.94 }] } }
+
+/** The caller hides it in each handler. */
+export default function ConfirmDialog({
+    visible,
+    title,
+    message,
+    confirmLabel,
+    cancelLabel = 'Cancel',
+    destructive = false,
+    loading = false,
+    alternative,
+    onConfirm,
+    onCancel,
+    children,
+}: ConfirmDialogProps) {
+    const styles = useStyles()
+    const insets = useSafeAreaInsets()
+    const zoomIn = useEntranceAnimation(ZOOM_IN)
+    return (
+        <Overlay visible={visible} label={title} onClose={() => !loading && onCancel()}>
+            <View style={[styles.container, { paddingBottom: insets.bottom + spacing.xl }]}>
+                <Animated.View style={[styles.dialog, zoomIn]}>
+                    <ScrollView
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.content}
+                    >
+                        <Text role="heading" variant="title">
+                            {title}
+                        </Text>
+                        {message ? <Text color="textMuted">{message}</Text> : null}
+                        {children}
+                        <View style={styles.buttons}>
+                            <Button
+                                variant={destructive ? 'danger' : 'primary'}
+                                label={confirmLabel}
+                                loading={loading}
+                                onPress={onConfirm}
+                            />
+                            {alternative && (
+                                <Button variant="secondary" disabled={loading} {...alternative} />
+                            )}
+                            <Button
+                                variant="secondary"
+                                label={cancelLabel}
+                                disabled={loading}
+                                onPress={onCancel}
+                            />
+                        </View>
+                    </ScrollView>
+                </Animated.View>
+            </View>
+        </Overlay>
+    )
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+    container: {
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: spacing.xl,
+        pointerEvents: 'box-none',
+    },
+    dialog: {
+        width: '100%',
+        maxWidth: 360,
+        flexShrink: 1,
+        borderWidth: 1,
+        borderColor: colors.outline,
+        borderRadius: radii.sheet,
+        backgroundColor: colors.surface,
+    },
+    content: { gap: spacing.sm, padding: 20 },
+    buttons: { gap: spacing.sm, marginTop: spacing.md },
+}))

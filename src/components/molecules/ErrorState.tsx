@@ -1,0 +1,30 @@
+import type { IconName } from '@ripline/components/atoms/Icon'
+
+import EmptyState from './EmptyState'
+
+interface ErrorStateProps {
+    title?: string
+    /** The cause, in the player's words. */
+    message: string
+    icon?: IconName
+    isRetrying?: boolean
+    onRetry: () => void
+}
+
+export default function ErrorState({
+    title = 'Something went wrong',
+    message,
+    icon = 'alert-circle-outline',
+    isRetrying,
+    onRetry,
+}: ErrorStateProps) {
+    return (
+        <EmptyState
+            icon={icon}
+            iconColor="error"
+            title={title}
+            message={message}
+            action={{ label: 'Retry', loading: isRetrying, onPress: onRetry }}
+        />
+    )
+}

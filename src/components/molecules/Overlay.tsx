@@ -1,0 +1,82 @@
+import { type ReactNode, useDeferredValue, useEffect } from 'react'
+import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import Animated from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useEntranceAnimation } from '@ripline/hooks/useEntranceAnimation'
+import { createStylesHook, spacing } from '@ripline/theme'
+
+import ToastHost from './ToastHost'
+
+interface OverlayProps {
+    visible: boolean
+    label: string
+    /** Called for the backdrop, Android's back button and VoiceOver's escape gesture. */
+    onClose: () => void
+    children: ReactNode
+}
+
+const FADE_IN = { from: { opacity: 0 } }
+
+/** The native modal window of sheets and dialogs. Its children are mounted only while visible. */
+export default function Overlay({ visible, label, onClose, children }: OverlayProps) {
+    const styles = useStyles()
+    const insets = useSafeAreaInsets()
+    const fadeIn = useEntranceAnimation(FADE_IN)
+    // iOS presents one sibling modal at a time, so opening is deferred until a closing one is gone.
+    const isPresented = useDeferredValue(visible, false) && visible
+
+    useEffect(() => {
+        if (visible) {
+            Keyboard.dismiss()
+        }
+    }, [visible])
+
+    if (!isPresented) {
+        return null
+    }
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            aria-label={label}
+            onRequestClose={onClose}
+        >
+            <GestureHandlerRootView style={styles.fill}>
+                <Animated.View
+                    aria-hidden
+                    style={[StyleSheet.absoluteFill, styles.backdrop, fadeIn]}
+                >
+                    <Pressable
+                        accessible={false}
+                        tabIndex={-1}
+                        onPress={onClose}
+                        style={styles.fill}
+                    />
+                </Animated.View>
+                <KeyboardAvoidingView
+                    behavior="padding"
+                    keyboardVerticalOffset={-insets.bottom}
+                    style={styles.passThrough}
+                >
+                    <View
+                        onAccessibilityEscape={onClose}
+                        style={[styles.passThrough, { marginTop: insets.top + spacing.xl }]}
+                    >
+                        {children}
+                    </View>
+                </KeyboardAvoidingView>
+                <ToastHost position="top" />
+            </GestureHandlerRootView>
+        </Modal>
+    )
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+    fill: { flex: 1 },
+    backdrop: { backgroundColor: colors.scrim },
+    passThrough: { flex: 1, pointerEvents: 'box-none' },
+}))

@@ -1,0 +1,56 @@
+import { View } from 'react-native'
+
+import IconButton from '@ripline/components/atoms/IconButton'
+import Text from '@ripline/components/atoms/Text'
+import { createStylesHook, radii } from '@ripline/theme'
+
+interface QuantityStepperProps {
+    /** Completes the accessible labels: "Decrease <label>" and "Increase <label>". */
+    label?: string
+    value: number
+    minimum: number
+    maximum: number
+    onChange: (value: number) => void
+}
+
+export default function QuantityStepper({
+    label = 'quantity',
+    value,
+    minimum,
+    maximum,
+    onChange,
+}: QuantityStepperProps) {
+    const styles = useStyles()
+    return (
+        <View style={styles.stepper}>
+            <IconButton
+                icon="minus"
+                color="text"
+                label={`Decrease ${label}`}
+                disabled={value <= minimum}
+                onPress={() => onChange(value - 1)}
+            />
+            <Text variant="number" align="center" aria-live="polite" style={styles.value}>
+                {value}
+            </Text>
+            <IconButton
+                icon="plus"
+                color="text"
+                label={`Increase ${label}`}
+                disabled={value >= maximum}
+                onPress={() => onChange(value + 1)}
+            />
+        </View>
+    )
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+    stepper: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        borderRadius: radii.control,
+        backgroundColor: colors.surfaceRaised,
+    },
+    value: { minWidth: 32 },
+}))

@@ -1,0 +1,70 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+
+import FieldFrame, { FIELD_PADDING } from '@ripline/components/atoms/FieldFrame'
+import Icon, { type IconName } from '@ripline/components/atoms/Icon'
+import Text from '@ripline/components/atoms/Text'
+import Touchable from '@ripline/components/atoms/Touchable'
+import { spacing } from '@ripline/theme'
+
+interface SelectFieldProps {
+    label: string
+    value?: string | null
+    placeholder?: string
+    /** Set to null to give the value the full width. */
+    icon?: IconName | null
+    error?: string
+    hint?: string
+    disabled?: boolean
+    onPress: () => void
+    style?: StyleProp<ViewStyle>
+}
+
+/** A field that opens a picker. Its accessible label is "<label>: <value>". */
+export default function SelectField({
+    label,
+    value,
+    placeholder = 'Choose',
+    icon = 'chevron-down',
+    disabled,
+    onPress,
+    ...frameProps
+}: SelectFieldProps) {
+    const text = value || placeholder
+    return (
+        <FieldFrame {...frameProps}>
+            <Touchable
+                aria-label={`${label}: ${text}`}
+                disabled={disabled}
+                onPress={() => onPress()}
+                style={styles.target}
+            >
+                <View style={styles.texts}>
+                    <Text variant="secondary" numberOfLines={1}>
+                        {label}
+                    </Text>
+                    <Text
+                        variant={value ? 'rowTitle' : 'body'}
+                        color={value ? 'text' : 'textMuted'}
+                        numberOfLines={2}
+                    >
+                        {text}
+                    </Text>
+                </View>
+                {icon && <Icon name={icon} size={22} />}
+            </Touchable>
+        </FieldFrame>
+    )
+}
+
+const styles = StyleSheet.create({
+    target: {
+        flex: 1,
+        alignSelf: 'stretch',
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.xs,
+        paddingHorizontal: FIELD_PADDING,
+        paddingVertical: 7,
+    },
+    texts: { flex: 1 },
+})

@@ -1,0 +1,122 @@
+import { type ReactNode, type Ref, useState } from 'react'
+import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native'
+
+import FieldFrame, { FIELD_PADDING } from '@ripline/components/atoms/FieldFrame'
+import IconButton from '@ripline/components/atoms/IconButton'
+import Text from '@ripline/components/atoms/Text'
+import { createStylesHook, fonts, spacing, useTheme } from '@ripline/theme'
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
+    ref?: Ref<TextInput>
+    label: string
+    value: string
+    error?: string
+    hint?: string
+    /** Shows a counter near the limit. Longer text is kept, so the form must validate the length. */
+    characterLimit?: number
+    /** Static text after the value, such as "g" or "RPM". */
+    unit?: string
+    trailing?: ReactNode
+    style?: StyleProp<ViewStyle>
+}
+
+const COUNTER_THRESHOLD = 0.8
+
+function formatCounter(value: string, characterLimit: number): string | undefined {
+    // The server's limits count code points, not UTF-16 units.
+    const characterCount = Array.from(value).length
+    return characterCount >= characterLimit * COUNTER_THRESHOLD
+        ? `${characterCount.toLocaleString('en-GB')} / ${characterLimit.toLocaleString('en-GB')}`
+        : undefined
+}
+
+export default function TextField({
+    label,
+    error,
+    hint,
+    characterLimit,
+    unit,
+    trailing,
+    style,
+    secureTextEntry = false,
+    onFocus,
+    onBlur,
+    ...inputProps
+}: TextFieldProps) {
+    const styles = useStyles()
+    const { colors, scheme } = useTheme()
+    const [isFocused, setIsFocused] = useState(false)
+    const [isRevealed, setIsRevealed] = useState(false)
+    const counter = characterLimit ? formatCounter(inputProps.value, characterLimit) : undefined
+    return (
+        <FieldFrame isFocused={isFocused} error={error} hint={hint} counter={counter} style={style}>
+            <View style={styles.body}>
+                <Text aria-hidden variant="secondary" numberOfLines={1} style={styles.label}>
+                    {label}
+                </Text>
+                <TextInput
+                    aria-label={label}
+                    accessibilityHint={error ?? hint}
+                    keyboardAppearance={scheme}
+                    placeholderTextColor={colors.textMuted}
+                    cursorColor={colors.accent}
+                    secureTextEntry={secureTextEntry && !isRevealed}
+                    hitSlop={LABEL_HIT_SLOP}
+                    onFocus={event => {
+                        setIsFocused(true)
+                        onFocus?.(event)
+                    }}
+                    onBlur={event => {
+                        setIsFocused(false)
+                        onBlur?.(event)
+                    }}
+                    style={[
+                        styles.input,
+                        inputProps.value === '' && styles.emptyInput,
+                        inputProps.multiline && styles.multilineInput,
+                    ]}
+                    {...inputProps}
+                />
+            </View>
+            {unit ? (
+                <Text color="textMuted" style={styles.unit}>
+                    {unit}
+                </Text>
+            ) : null}
+            {secureTextEntry && (
+                <IconButton
+                    icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+                    size={22}
+                    label={isRevealed ? 'Hide password' : 'Show password'}
+                    onPress={() => setIsRevealed(!isRevealed)}
+                />
+            )}
+            {trailing}
+        </FieldFrame>
+    )
+}
+
+// Extends the input's touch target over its label.
+const LABEL_HIT_SLOP = { top: spacing.xl }
+
+const useStyles = createStylesHook(({ colors }) => ({
+    body: { flex: 1 },
+    label: { paddingHorizontal: FIELD_PADDING, paddingTop: 7 },
+    input: {
+        minHeight: 29,
+        paddingHorizontal: FIELD_PADDING,
+        paddingTop: 0,
+        paddingBottom: 7,
+        fontFamily: fonts.semiBold,
+        fontSize: 16,
+        color: colors.text,
+    },
+    emptyInput: { fontFamily: fonts.regular },
+    multilineInput: {
+        minHeight: 76,
+        maxHeight: 220,
+        fontFamily: fonts.regular,
+        textAlignVertical: 'top',
+    },
+    unit: { paddingRight: FIELD_PADDING },
+}))

@@ -1,0 +1,7 @@
+export { type ColorName, getTint } from './colors'
+export { createStylesHook } from './createStylesHook'
+export { ANIMATION_DURATION_MS, radii, sizes, spacing } from './metrics'
+export { default as ThemeProvider, type ThemePreference } from './ThemeProvider'
+export type { Theme } from './themes'
+export { fonts, type TextVariant, typography } from './typography'
+export { useTheme } from './useTheme'
