@@ -1,0 +1,111 @@
+import { memoizeByReference } from '@ripline/domain/memoizeByReference'
+import type { RecordMetadata, SyncState } from '@ripline/types/records'
+
+const SHARD_COUNT = 64
+
+type TableRecord = Pick<RecordMetadata, 'id'> & { sessionId?: string }
+
+/**
+ * The launches of one session, or one record of any other type. A group only grows, and a record
+ * keeps its index, because a delete is a tombstone.
+ */
+export type RecordGroup<Value> = readonly Value[]
+
+export type Shard<Value> = Readonly<Record<string, RecordGroup<Value>>>
+
+/**
+ * An immutable table of groups, split by a hash of the group key. A write copies one shard, and a
+ * function memoized per shard recomputes one, so neither slows down as the account grows.
+ */
+export type RecordTable<Value> = readonly Shard<Value>[]
+
+export const EMPTY_TABLE: RecordTable<never> = Array.from({ length: SHARD_COUNT }, () => ({}))
+
+const EMPTY_GROUP: RecordGroup<never> = []
+
+export function getGroupKey(record: TableRecord): string {
+    return record.sessionId ?? record.id
+}
+
+/** Keys are random UUIDs, so their last characters are enough for an even distribution. */
+function getShardIndex(groupKey: string): number {
+    let hash = 0
+    for (let index = Math.max(0, groupKey.length - 4); index < groupKey.length; index++) {
+        hash = hash * 31 + groupKey.charCodeAt(index)
+    }
+    return hash % SHARD_COUNT
+}
+
+export function getGroup<Value>(table: RecordTable<Value>, groupKey: string): RecordGroup<Value> {
+    return table[getShardIndex(groupKey)]?.[groupKey] ?? EMPTY_GROUP
+}
+
+const getIndexesById = memoizeByReference(
+    (group: RecordGroup<TableRecord>) => new Map(group.map((record, index) => [record.id, index])),
+)
+
+/** Returns the index of `record` in its group, or -1. */
+export function findIndexInGroup(group: RecordGroup<TableRecord>, record: TableRecord): number {
+    return getIndexesById(group).get(record.id) ?? -1
+}
+
+/** Returns the table's version of `record`, which may be a tombstone. */
+export function findStoredVersion<Value extends TableRecord>(
+    table: RecordTable<Value>,
+    record: TableRecord,
+): Value | undefined {
+    const group = getGroup(table, getGroupKey(record))
+    return group[findIndexInGroup(group, record)]
+}
+
+/** Returns a table in which each of `groups` replaces the group with its key. */
+export function putGroups<Value>(
+    table: RecordTable<Value>,
+    groups: ReadonlyMap<string, RecordGroup<Value>>,
+): RecordTable<Value> {
+    const copiedShards: Record<string, RecordGroup<Value>>[] = []
+    groups.forEach((group, groupKey) => {
+        const shardIndex = getShardIndex(groupKey)
+        const shard = (copiedShards[shardIndex] ??= { ...table[shardIndex] })
+        shard[groupKey] = group
+    })
+    return table.map((shard, shardIndex) => copiedShards[shardIndex] ?? shard)
+}
+
+/** Returns a table with `records` inserted or replaced. Their ids must be distinct. */
+export function putRecords<Value extends TableRecord>(
+    table: RecordTable<Value>,
+    records: readonly Value[],
+): RecordTable<Value> {
+    const changedGroups = new Map<string, Value[]>()
+    for (const record of records) {
+        const groupKey = getGroupKey(record)
+        const storedGroup = getGroup(table, groupKey)
+        const changedGroup = changedGroups.get(groupKey) ?? [...storedGroup]
+        const index = findIndexInGroup(storedGroup, record)
+        changedGroup[index === -1 ? changedGroup.length : index] = record
+        changedGroups.set(groupKey, changedGroup)
+    }
+    return putGroups(table, changedGroups)
+}
+
+/** Returns a function that lists the records which satisfy `predicate`, memoized per shard. */
+export function createTableFilter(predicate: (record: RecordMetadata & SyncState) => boolean) {
+    const filterShard = memoizeByReference((shard: Shard<RecordMetadata & SyncState>) => {
+        const matchingRecords = []
+        for (const group of Object.values(shard)) {
+            for (const record of group) {
+                if (predicate(record)) {
+                    matchingRecords.push(record)
+                }
+            }
+        }
+        return matchingRecords
+    })
+    const filterTable = memoizeByReference((table: RecordTable<RecordMetadata & SyncState>) =>
+        table.flatMap(filterShard),
+    )
+    return filterTable as <Value extends RecordMetadata & SyncState>(
+        table: RecordTable<Value>,
+    ) => readonly Value[]
+}

@@ -1,0 +1,32 @@
+import { createSelector } from '@reduxjs/toolkit'
+
+import { buildCollectionPart } from '@ripline/domain/collection/collectionPart'
+import { indexById } from '@ripline/domain/indexById'
+import { compareOldestFirst } from '@ripline/domain/records/recordOrder'
+import { selectCatalogPartsById } from '@ripline/store/catalogue/catalogueSelectors'
+import { createSortedRecordsSelector } from '@ripline/store/userData/userDataSelectors'
+
+export const selectOwnedParts = createSortedRecordsSelector('ownedParts', compareOldestFirst)
+
+/** Oldest first. */
+export const selectCollectionParts = createSelector(
+    [selectOwnedParts, selectCatalogPartsById],
+    (ownedParts, catalogPartsById) =>
+        ownedParts.map(ownedPart => buildCollectionPart(ownedPart, catalogPartsById)),
+)
+
+export const selectCollectionPartsById = createSelector(selectCollectionParts, parts =>
+    indexById(parts),
+)
+
+/** Two offline phones can each add the same part, so the quantities of its entries are summed. */
+export const selectOwnedQuantities = createSelector(selectOwnedParts, ownedParts => {
+    const quantitiesByCatalogPartId = new Map<string, number>()
+    for (const { catalogPartId, quantity } of ownedParts) {
+        if (catalogPartId !== null) {
+            const earlierQuantity = quantitiesByCatalogPartId.get(catalogPartId) ?? 0
+            quantitiesByCatalogPartId.set(catalogPartId, earlierQuantity + quantity)
+        }
+    }
+    return quantitiesByCatalogPartId as ReadonlyMap<string, number>
+})

@@ -1,0 +1,22 @@
+import { configureStore } from '@reduxjs/toolkit'
+
+import type { AppDependencies } from '@ripline/types/dependencies'
+
+import { rootReducer } from './rootReducer'
+import type { ThunkContext } from './types'
+
+export function createAppStore(dependencies: AppDependencies, getCurrentTime = () => Date.now()) {
+    const extraArgument: ThunkContext = { dependencies, getCurrentTime, account: null }
+    return configureStore({
+        reducer: rootReducer,
+        middleware: getDefaultMiddleware =>
+            getDefaultMiddleware({
+                thunk: { extraArgument },
+                // These development checks visit every record on every action.
+                immutableCheck: false,
+                serializableCheck: false,
+            }),
+    })
+}
+
+export type AppStore = ReturnType<typeof createAppStore>

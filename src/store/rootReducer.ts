@@ -1,0 +1,16 @@
+import { combineReducers } from '@reduxjs/toolkit'
+
+import { accountSlice } from './account/accountSlice'
+import { catalogueSlice } from './catalogue/catalogueSlice'
+import { settingsSlice } from './settings/settingsSlice'
+import { syncSlice } from './sync/syncSlice'
+import { userDataReducer } from './userData/userDataReducer'
+
+/** A reducer that holds anything of one user resets on `signedOut`. */
+export const rootReducer = combineReducers({
+    account: accountSlice.reducer,
+    catalogue: catalogueSlice.reducer,
+    settings: settingsSlice.reducer,
+    sync: syncSlice.reducer,
+    userData: userDataReducer,
+})

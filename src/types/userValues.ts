@@ -1,0 +1,10 @@
+/** A user's values that stay on this phone. Each is stored under its own key. */
+export interface UserValues {
+    /** The server database that the records were last synced with, and the position in it. */
+    syncPosition: { epoch: string; cursor: string | null } | null
+    lastSyncedAt: string | null
+    /** Set before the request, so that the local data is cleared even if the response is lost. */
+    isAccountDeletionRequested: boolean
+    /** Not synced, because the Bluetooth id of a sensor differs between phones. */
+    lastSensor: { id: string; name: string } | null
+}
