@@ -52,6 +52,8 @@ export function createSearchMatcher(query: string): (searchKey: string) => boole
 export function validateTextLength(text: string, maxLength: number): string | undefined {
     const excessCount = countCodePoints(text) - maxLength
     return excessCount > 0
-        ? `Use at most ${formatInteger(maxLength)} characters (${formatInteger(excessCount)} too many)`
+        ? `Use at most ${formatInteger(maxLength)} characters (${formatInteger(
+              excessCount,
+          )} too many)`
         : undefined
 }

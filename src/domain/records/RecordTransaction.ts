@@ -84,7 +84,9 @@ export class RecordTransaction {
     }
 
     private findLatestVersion<Type extends RecordType>(type: Type, record: RecordByType[Type]) {
-        const stagedRecord = this.changesById.get(record.id)?.record as LocalRecord<Type> | undefined
+        const stagedRecord = this.changesById.get(record.id)?.record as
+            | LocalRecord<Type>
+            | undefined
         return stagedRecord ?? findStoredVersion<LocalRecord<Type>>(this.tables[type], record)
     }
 

@@ -3,7 +3,7 @@ import type { RecordMetadata, SyncState } from '@ripline/types/records'
 
 const SHARD_COUNT = 64
 
-type TableRecord = Pick<RecordMetadata, 'id'> & { sessionId?: string }
+type TableRecord = { id: string } | { id: string; sessionId: string }
 
 /**
  * The launches of one session, or one record of any other type. A group only grows, and a record
@@ -24,7 +24,7 @@ export const EMPTY_TABLE: RecordTable<never> = Array.from({ length: SHARD_COUNT 
 const EMPTY_GROUP: RecordGroup<never> = []
 
 export function getGroupKey(record: TableRecord): string {
-    return record.sessionId ?? record.id
+    return 'sessionId' in record ? record.sessionId : record.id
 }
 
 /** Keys are random UUIDs, so their last characters are enough for an even distribution. */

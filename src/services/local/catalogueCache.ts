@@ -36,7 +36,7 @@ export function saveCatalogue(store: KeyValueStore, catalogue: Catalogue): Promi
     const partChunks = chunk(catalogue.parts, ROWS_PER_CHUNK)
     const productChunks = chunk(catalogue.products, ROWS_PER_CHUNK)
     const chunkCount = Math.max(partChunks.length, productChunks.length)
-    const entries = { [`${KEY_PREFIX}chunkCount`]: String(chunkCount) }
+    const entries: Record<string, string> = { [`${KEY_PREFIX}chunkCount`]: String(chunkCount) }
     for (let index = 0; index < chunkCount; index++) {
         entries[`${KEY_PREFIX}chunks/${formatChunkIndex(index)}`] = JSON.stringify({
             parts: partChunks[index] ?? [],

@@ -50,7 +50,8 @@ export async function loadUserData(store: KeyValueStore, userId: string): Promis
             return
         }
         const groups = (groupsByType[name] ??= new Map())
-        groups.set(groupKey, groups.get(groupKey)?.concat(value) ?? value)
+        const chunk = value as LocalRecord[]
+        groups.set(groupKey, groups.get(groupKey)?.concat(chunk) ?? chunk)
     })
     const tables = mapValues(groupsByType, groups => putGroups(EMPTY_TABLE, groups))
     return { tables: { ...EMPTY_TABLES, ...tables }, values }
