@@ -30,5 +30,11 @@ module.exports = {
                 'react',
             ]),
         },
+        { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+        { files: ['dev/**', 'e2e/**'], env: { browser: true, node: true } },
+        { files: ['scripts/**', 'bench/**', 'test/**'], env: { node: true } },
+        { files: ['test/**'], env: { jest: true } },
+        // Playwright's `test` and `expect` are imports, and differ from Jest's globals.
+        { files: ['e2e/**'], env: { jest: false, 'jest/globals': false } },
     ],
 }

@@ -14,6 +14,7 @@ module.exports = {
     resolver: 'react-native-reanimated/jest/resolver',
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['<rootDir>/test/integration/'],
     setupFiles: ['<rootDir>/test/setup.js'],
     transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer' },
     transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],

@@ -32,7 +32,7 @@ export function listRecordEntries(recordSet: RecordSet): RecordEntry[] {
         : entries
 }
 
-function createRecordSet(entries: RecordEntry[]): RecordSet {
+export function createRecordSet(entries: RecordEntry[]): RecordSet {
     const selectRecords = (type: RecordType) =>
         entries.filter(entry => entry.type === type).map(entry => cloneDeep(entry.record))
     const [profile] = selectRecords('profile')

@@ -8,6 +8,7 @@ const phoneConfig = require('../metro.config')
 module.exports = mergeConfig(phoneConfig, {
     projectRoot: path.resolve(__dirname, '..'),
     resolver: {
+        assetExts: [...phoneConfig.resolver.assetExts, 'css'],
         platforms: ['web'],
         resolverMainFields: ['browser', 'module', 'main'],
         unstable_conditionNames: ['browser'],
@@ -18,5 +19,6 @@ module.exports = mergeConfig(phoneConfig, {
                 platform,
             ),
     },
+    server: { rewriteRequestUrl: url => url.replace(/^\/(\?.*)?$/, '/assets/dev/index.html') },
     transformer: { assetRegistryPath: 'react-native-web/asset-registry' },
 })

@@ -1,0 +1,7 @@
+import { buildServer } from '../../dev/goServer'
+import { buildPreview } from './previewFiles'
+
+export default function buildArtifacts() {
+    buildServer()
+    buildPreview()
+}

@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test'
+
+import { findChromium } from './e2e/support/findChromium'
+
+export default defineConfig({
+    globalSetup: './e2e/support/globalSetup.ts',
+    outputDir: '.output/e2e/results',
+    forbidOnly: Boolean(process.env.CI),
+    workers: 1,
+    reporter: 'list',
+    timeout: 120_000,
+    expect: { timeout: 10_000 },
+    use: {
+        launchOptions: { executablePath: findChromium() },
+        viewport: { width: 390, height: 844 },
+        colorScheme: 'dark',
+        locale: 'en-GB',
+        // The preview's page is served by Playwright, so Chromium asks before it calls loopback.
+        permissions: ['local-network-access'],
+        actionTimeout: 15_000,
+        screenshot: 'only-on-failure',
+    },
+    projects: [
+        { name: 'e2e', testDir: 'e2e', testMatch: '*.{spec,test}.ts' },
+        {
+            name: 'screenshots',
+            testDir: 'e2e/screenshots',
+            testMatch: '*.screenshots.ts',
+            timeout: 300_000,
+            use: { deviceScaleFactor: 2 },
+        },
+    ],
+})
