@@ -19,6 +19,7 @@ function buildBundle(platform: string, bundlePath: string): void {
         '--entry-file=index.js',
         `--bundle-output=${bundlePath}`,
         `--sourcemap-output=${bundlePath}.map`,
+        `--assets-dest=${path.join(OUTPUT_DIRECTORY, platform)}`,
     ]
     execFileSync(process.execPath, ['node_modules/react-native/cli.js', 'bundle', ...options], {
         stdio: ['ignore', 'ignore', 'inherit'],
