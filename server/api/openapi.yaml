@@ -7,6 +7,10 @@ info:
 
         String lengths count Unicode code points. Unknown request properties are ignored. A property with a
         `default` may be omitted from a request and is always present in a response.
+
+        A string must not contain U+0000 or an unpaired surrogate, and one with a `minLength` must not be only white
+        space. A UUID in a body is lower-case. A timestamp may have any offset; it is stored in UTC, truncated to
+        milliseconds, and must lie in the years 0001 to 9999.
 servers:
     - url: http://127.0.0.1:8080
 security:
@@ -165,7 +169,7 @@ paths:
     /operator/parts/{id}/image:
         put:
             operationId: uploadPartImage
-            summary: Sets the photo of a part (PNG or JPEG, up to 2 MB).
+            summary: Sets the photo of a part (PNG or JPEG, up to 2 MB and 4,096 pixels a side).
             security:
                 - operatorToken: []
             parameters:
@@ -178,7 +182,7 @@ paths:
                             type: object
                             required: [image]
                             properties:
-                                image: { type: string, format: binary }
+                                image: { $ref: '#/components/schemas/PartImage' }
             responses:
                 '200':
                     description: The updated part.
@@ -221,7 +225,8 @@ components:
         ErrorCode:
             type: string
             description: |
-                - `invalid_request` (400): `field` names the offending property or parameter.
+                - `invalid_request` (400): `field` names the offending property or parameter. Also 403 for an `Origin`
+                  that is not allowed, 405 for an unsupported method and 408 for a stalled body.
                 - `invalid_reset_code` (400): the code is wrong, used, expired or out of attempts.
                 - `invalid_credentials` (401): unknown e-mail or wrong password.
                 - `invalid_token` (401): a missing, expired or revoked token.
@@ -249,6 +254,7 @@ components:
             description: At least 8 characters and at most 72 bytes of UTF-8, which is the limit of bcrypt.
             minLength: 8
             maxLength: 72
+            x-max-bytes: 72
         DisplayName: { type: string, minLength: 1, maxLength: 30 }
         SignUpRequest:
             type: object
@@ -314,6 +320,7 @@ components:
                 ratingBasis: { type: string, enum: [published, derived, model-labelled] }
                 retiredAt: { type: string, format: date-time, nullable: true }
                 updatedAt: { type: string, format: date-time }
+        PartImage: { type: string, format: binary, x-max-bytes: 2097152, x-max-side-pixels: 4096 }
         Product:
             type: object
             required: [code, isRandomBooster, tops]
@@ -371,13 +378,19 @@ components:
                       notes: { type: string, maxLength: 500, default: '' }
         Combo:
             description: '`partIds` are distinct OwnedPart ids, at least 2 unless `isIncomplete`.'
+            x-min-parts: 2
             allOf:
                 - $ref: '#/components/schemas/RecordMetadata'
                 - type: object
                   required: [name, partIds]
                   properties:
                       name: { type: string, minLength: 1, maxLength: 40 }
-                      partIds: { type: array, maxItems: 4, uniqueItems: true, items: { type: string, format: uuid } }
+                      partIds:
+                          type: array
+                          maxItems: 4
+                          uniqueItems: true
+                          items: { type: string, format: uuid }
+                          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
                       isFavorite: { type: boolean, default: false }
                       isIncomplete: { type: boolean, default: false }
                       notes: { type: string, maxLength: 2000, default: '' }
@@ -435,11 +448,18 @@ components:
                       myPoints: { type: integer, minimum: 0, maximum: 7 }
                       theirPoints: { type: integer, minimum: 0, maximum: 7 }
                       targetPoints: { type: integer, enum: [4, 5, 7], nullable: true, default: null }
-                      battles: { type: array, maxItems: 30, items: { $ref: '#/components/schemas/Battle' }, default: [] }
+                      battles:
+                          type: array
+                          maxItems: 30
+                          items: { $ref: '#/components/schemas/Battle' }
+                          default: []
+                          x-oapi-codegen-extra-tags: { gorm: 'serializer:json' }
                       notes: { type: string, maxLength: 2000, default: '' }
         RecordSet:
             type: object
-            description: An absent array is empty.
+            description: An absent array is empty. Of two records with one id, the greater `updatedAt` wins.
+            x-max-records: 500
+            x-max-bytes: 2097152
             properties:
                 profile: { $ref: '#/components/schemas/Profile' }
                 ownedParts: { type: array, items: { $ref: '#/components/schemas/OwnedPart' } }
