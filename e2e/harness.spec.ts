@@ -13,6 +13,8 @@ test('records a request to another host as a problem', async ({ phone, page }) =
     await page.evaluate(url => fetch(url).catch(() => null), `${otherServer.url}/health`)
     await otherServer.dispose()
 
-    expect(phone.monitor.listProblems()).toContain(`Request to another host: ${otherServer.url}/health`)
+    expect(phone.monitor.listProblems()).toContain(
+        `Request to another host: ${otherServer.url}/health`,
+    )
     phone.monitor.allowProblem(/another host|Failed to load resource/)
 })
