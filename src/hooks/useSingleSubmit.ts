@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react'
+import { useRef } from 'react'
 
 /** A local save finishes between the taps of a double tap, so the lock outlasts it by this long. */
 export const DOUBLE_TAP_INTERVAL_MS = 400
@@ -11,9 +11,6 @@ export function useSingleSubmit<Args extends unknown[]>(
     submit: (...args: Args) => unknown,
 ): (...args: Args) => Promise<void> {
     const isLockedRef = useRef(false)
-    const timeoutRef = useRef<ReturnType<typeof setTimeout>>(undefined)
-
-    useEffect(() => () => clearTimeout(timeoutRef.current), [])
 
     const unlock = () => {
         isLockedRef.current = false
@@ -30,6 +27,6 @@ export function useSingleSubmit<Args extends unknown[]>(
             unlock()
             throw error
         }
-        timeoutRef.current = setTimeout(unlock, DOUBLE_TAP_INTERVAL_MS)
+        setTimeout(unlock, DOUBLE_TAP_INTERVAL_MS)
     }
 }

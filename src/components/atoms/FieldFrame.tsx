@@ -37,7 +37,7 @@ export default function FieldFrame({
                 <View style={styles.footer}>
                     <Text
                         role={error ? 'alert' : undefined}
-                        aria-live="polite"
+                        accessibilityLiveRegion="polite"
                         variant="secondary"
                         color={error ? 'error' : 'textMuted'}
                         style={styles.message}

@@ -13,7 +13,8 @@ export default function Glow() {
             <Svg width="100%" height="100%" viewBox="0 0 100 100">
                 <Defs>
                     <RadialGradient id={gradientId}>
-                        <Stop offset={0.2} stopColor={colors.primary} stopOpacity={0.24} />
+                        <Stop offset={0.2} stopColor={colors.primary} stopOpacity={0.22} />
+                        <Stop offset={0.7} stopColor={colors.primary} stopOpacity={0.05} />
                         <Stop offset={1} stopColor={colors.primary} stopOpacity={0} />
                     </RadialGradient>
                 </Defs>

@@ -28,7 +28,7 @@ export default function Banner({ message, tone = 'info', icon, action }: BannerP
             <Icon name={icon ?? toneIcon} size={18} color={color} />
             <Text
                 role={tone === 'error' || tone === 'warning' ? 'alert' : 'status'}
-                aria-live="polite"
+                accessibilityLiveRegion="polite"
                 color={color}
                 style={styles.message}
             >

@@ -1,9 +1,9 @@
-import dayjs from 'dayjs'
 import { type ComponentType, useState } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
 import Button from '@ripline/components/atoms/Button'
-import { useTheme } from '@ripline/theme'
+import { formatDay, formatDayAndTime } from '@ripline/domain/dates'
+import { spacing, useTheme } from '@ripline/theme'
 import type { DatePickerProps } from '@ripline/types/dependencies'
 
 import BottomSheet from './BottomSheet'
@@ -18,12 +18,6 @@ interface DateFieldProps {
     onChange: (date: Date) => void
     DatePicker: ComponentType<DatePickerProps>
     style?: StyleProp<ViewStyle>
-}
-
-function formatValue(value: Date, mode: DatePickerProps['mode']): string {
-    const date = dayjs(value)
-    const dayText = date.isSame(dayjs(), 'day') ? 'Today' : date.format('D MMM YYYY')
-    return mode === 'date' ? dayText : `${dayText}, ${date.format('HH:mm')}`
 }
 
 /** Calls `onChange` on Done; closing the sheet keeps the previous value. */
@@ -48,7 +42,7 @@ export default function DateField({
         <View style={style}>
             <SelectField
                 label={label}
-                value={formatValue(value, mode)}
+                value={mode === 'date' ? formatDay(value) : formatDayAndTime(value)}
                 icon="calendar"
                 error={error}
                 onPress={() => setDraftDate(value)}
@@ -77,5 +71,5 @@ export default function DateField({
 }
 
 const styles = StyleSheet.create({
-    picker: { alignItems: 'center', paddingBottom: 16 },
+    picker: { alignItems: 'center', paddingBottom: spacing.lg },
 })

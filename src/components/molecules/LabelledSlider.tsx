@@ -36,7 +36,7 @@ export default function LabelledSlider({
                 </Text>
             </View>
             <Slider
-                aria-label={label}
+                accessibilityLabel={label}
                 aria-valuenow={Math.round(value)}
                 aria-valuetext={valueText}
                 value={value}

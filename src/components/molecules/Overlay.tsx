@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useEntranceAnimation } from '@ripline/hooks/useEntranceAnimation'
-import { createStylesHook, spacing } from '@ripline/theme'
+import { createStylesHook } from '@ripline/theme'
 
 import ToastHost from './ToastHost'
 
@@ -17,6 +17,9 @@ interface OverlayProps {
     onClose: () => void
     children: ReactNode
 }
+
+// Leaves the screen's header visible above a full-height sheet.
+const TOP_MARGIN = 56
 
 const FADE_IN = { from: { opacity: 0 } }
 
@@ -46,25 +49,21 @@ export default function Overlay({ visible, label, onClose, children }: OverlayPr
             onRequestClose={onClose}
         >
             <GestureHandlerRootView style={styles.fill}>
-                <Animated.View
-                    aria-hidden
-                    style={[StyleSheet.absoluteFill, styles.backdrop, fadeIn]}
-                >
-                    <Pressable
-                        accessible={false}
-                        tabIndex={-1}
-                        onPress={onClose}
-                        style={styles.fill}
-                    />
-                </Animated.View>
+                <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeIn]} />
                 <KeyboardAvoidingView
                     behavior="padding"
                     keyboardVerticalOffset={-insets.bottom}
-                    style={styles.passThrough}
+                    style={styles.fill}
                 >
+                    <Pressable
+                        aria-hidden
+                        tabIndex={-1}
+                        onPress={onClose}
+                        style={[StyleSheet.absoluteFill, styles.dismissTarget]}
+                    />
                     <View
                         onAccessibilityEscape={onClose}
-                        style={[styles.passThrough, { marginTop: insets.top + spacing.xl }]}
+                        style={[styles.passThrough, { marginTop: insets.top + TOP_MARGIN }]}
                     >
                         {children}
                     </View>
@@ -78,5 +77,6 @@ export default function Overlay({ visible, label, onClose, children }: OverlayPr
 const useStyles = createStylesHook(({ colors }) => ({
     fill: { flex: 1 },
     backdrop: { backgroundColor: colors.scrim },
+    dismissTarget: { outlineStyle: 'solid', outlineWidth: 0 },
     passThrough: { flex: 1, pointerEvents: 'box-none' },
 }))

@@ -30,7 +30,12 @@ export default function QuantityStepper({
                 disabled={value <= minimum}
                 onPress={() => onChange(value - 1)}
             />
-            <Text variant="number" align="center" aria-live="polite" style={styles.value}>
+            <Text
+                variant="number"
+                align="center"
+                accessibilityLiveRegion="polite"
+                style={styles.value}
+            >
                 {value}
             </Text>
             <IconButton

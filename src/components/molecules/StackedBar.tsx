@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 
 import ProgressBar from '@ripline/components/atoms/ProgressBar'
 import Text from '@ripline/components/atoms/Text'
+import { formatInteger } from '@ripline/domain/format'
 import { type ColorName, radii, spacing, useTheme } from '@ripline/theme'
 
 export interface BarSegment {
@@ -15,7 +16,7 @@ interface StackedBarProps {
     showLegend?: boolean
 }
 
-const formatSegment = ({ label, count }: BarSegment) => `${label} ${count.toLocaleString('en-GB')}`
+const formatSegment = ({ label, count }: BarSegment) => `${label} ${formatInteger(count)}`
 
 export default function StackedBar({ segments, showLegend = true }: StackedBarProps) {
     const { colors } = useTheme()

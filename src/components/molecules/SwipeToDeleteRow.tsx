@@ -36,7 +36,7 @@ export default function SwipeToDeleteRow({
     }, [openRecordId, recordId])
 
     const renderDeleteButton = () => (
-        <View aria-hidden={!isOpen} style={styles.action}>
+        <View aria-hidden={!isOpen} style={[styles.action, isOpen && styles.openAction]}>
             <Touchable
                 aria-label={`Delete ${rowProps.title}`}
                 tabIndex={isOpen ? 0 : -1}
@@ -83,7 +83,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     container: { backgroundColor: colors.surface },
     first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
     last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-    action: { minWidth: 84, backgroundColor: colors.error },
+    action: { minWidth: 84 },
+    // Filled only while open: the colour would show at a closed row's rounded corners.
+    openAction: { backgroundColor: colors.error },
     deleteButton: {
         flex: 1,
         alignItems: 'center',

@@ -25,7 +25,7 @@ export default function SwitchRow({ label, description, value, onChange }: Switc
                 <Text variant="rowTitle">{label}</Text>
                 {description ? <Text variant="secondary">{description}</Text> : null}
             </Pressable>
-            <Switch aria-label={label} value={value} onValueChange={onChange} />
+            <Switch accessibilityLabel={label} value={value} onValueChange={onChange} />
         </View>
     )
 }

@@ -4,6 +4,8 @@ import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } 
 import FieldFrame, { FIELD_PADDING } from '@ripline/components/atoms/FieldFrame'
 import IconButton from '@ripline/components/atoms/IconButton'
 import Text from '@ripline/components/atoms/Text'
+import { formatInteger } from '@ripline/domain/format'
+import { countCodePoints } from '@ripline/domain/text'
 import { createStylesHook, fonts, spacing, useTheme } from '@ripline/theme'
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
@@ -23,10 +25,9 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLengt
 const COUNTER_THRESHOLD = 0.8
 
 function formatCounter(value: string, characterLimit: number): string | undefined {
-    // The server's limits count code points, not UTF-16 units.
-    const characterCount = Array.from(value).length
+    const characterCount = countCodePoints(value)
     return characterCount >= characterLimit * COUNTER_THRESHOLD
-        ? `${characterCount.toLocaleString('en-GB')} / ${characterLimit.toLocaleString('en-GB')}`
+        ? `${formatInteger(characterCount)} / ${formatInteger(characterLimit)}`
         : undefined
 }
 
