@@ -64,10 +64,14 @@ export class TestPhone<Client extends ApiClient> implements AppDependencies {
         return selector(this.store.getState())
     }
 
-    /** Starts the app with empty memory on what the phone has stored. */
-    async restart() {
+    /** Stops the app and empties its memory. What the phone has stored remains. */
+    async resetStore() {
         await this.stop()
         this.store = this.createStore()
+    }
+
+    async restart() {
+        await this.resetStore()
         await this.dispatch(startApp())
     }
 

@@ -1,8 +1,5 @@
 import type { CatalogPart, Local, OwnedPart, PartType } from '@ripline/types/records'
 
-/** Gives the illustration of a part without ratings a balanced shape. */
-const UNRATED_PICTURE = { attack: 4, defense: 4, stamina: 4, imageUrl: '' }
-
 /** An owned part with the facts of its catalogue entry, or those that the player typed. */
 export interface CollectionPart {
     /** The id of the owned part. */
@@ -16,6 +13,11 @@ export interface CollectionPart {
     /** The player's own measurement if there is one, else the catalogue's. */
     weightG: number | null
     picture: Pick<CatalogPart, 'name' | 'type' | 'attack' | 'defense' | 'stamina' | 'imageUrl'>
+}
+
+/** Gives the illustration of a part without ratings a balanced shape. */
+export function createUnratedPicture(name: string, type: PartType): CollectionPart['picture'] {
+    return { name, type, attack: 4, defense: 4, stamina: 4, imageUrl: '' }
 }
 
 export function buildCollectionPart(
@@ -33,6 +35,6 @@ export function buildCollectionPart(
         type,
         series: catalogPart?.series ?? ownedPart.customSeries ?? '',
         weightG: ownedPart.customWeightG ?? catalogPart?.weightG ?? null,
-        picture: catalogPart ?? { ...UNRATED_PICTURE, name, type },
+        picture: catalogPart ?? createUnratedPicture(name, type),
     }
 }

@@ -31,7 +31,7 @@ export function splitIntoBatches(records: readonly TypedRecord[]): TypedRecord[]
     return batches
 }
 
-function removeSyncState({ synced, rejection, ...record }: LocalRecord) {
+function removeSyncState({ synced: _synced, rejection: _rejection, ...record }: LocalRecord) {
     return record
 }
 

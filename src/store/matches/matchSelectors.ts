@@ -13,3 +13,9 @@ export const selectMatchesByComboId = createSelector(
     (matches): Partial<Record<string, Local<Match>[]>> =>
         groupBy(matches, match => match.myComboId),
 )
+
+export const selectMatchesByOpponentId = createSelector(
+    selectMatches,
+    (matches): Partial<Record<string, Local<Match>[]>> =>
+        groupBy(matches, match => match.opponentId),
+)

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { getGroup } from '@ripline/domain/records/recordTable'
-import { listLiveRecords } from '@ripline/domain/records/recordTables'
+import { getTable, listLiveRecords } from '@ripline/domain/records/recordTables'
 import type { RootState } from '@ripline/store/types'
 import type { LocalRecord, RecordType } from '@ripline/types/records'
 
@@ -32,3 +32,6 @@ export function createSortedRecordsSelector<Type extends RecordType>(
 
 /** Undefined until the first pull on this phone. */
 export const selectProfile = (state: RootState) => listLiveRecords(selectTables(state).profile)[0]
+
+export const selectRecordCount = (state: RootState, type: RecordType) =>
+    listLiveRecords(getTable(selectTables(state), type)).length

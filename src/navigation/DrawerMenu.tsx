@@ -1,0 +1,59 @@
+import { type DrawerContentComponentProps, useDrawerStatus } from '@react-navigation/drawer'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import Logo from '@ripline/components/atoms/Logo'
+import { spacing } from '@ripline/theme'
+import type { HomeParamList } from '@ripline/types/navigation'
+
+import DrawerMenuItem, { type DrawerMenuItemProps } from './DrawerMenuItem'
+
+type MenuEntry = Pick<DrawerMenuItemProps, 'label' | 'icon' | 'countedType'>
+
+const MENU_ENTRIES: Record<keyof HomeParamList, MenuEntry> = {
+    Profile: { label: 'Profile', icon: 'account-circle-outline' },
+    Catalogue: { label: 'Catalogue', icon: 'book-open-outline' },
+    Collection: { label: 'Collection', icon: 'view-grid-outline', countedType: 'ownedParts' },
+    Combos: { label: 'Combos', icon: 'layers-triple-outline', countedType: 'combos' },
+    LaunchLog: { label: 'Launch Log', icon: 'speedometer' },
+    Matches: { label: 'Matches', icon: 'sword-cross', countedType: 'matches' },
+    Opponents: { label: 'Opponents', icon: 'account-group-outline', countedType: 'opponents' },
+    Settings: { label: 'Settings', icon: 'cog-outline' },
+}
+
+export default function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
+    const insets = useSafeAreaInsets()
+    const isOpen = useDrawerStatus() === 'open'
+    return (
+        <ScrollView
+            aria-hidden={!isOpen}
+            contentContainerStyle={[
+                styles.content,
+                { paddingTop: insets.top, paddingBottom: insets.bottom + spacing.md },
+            ]}
+        >
+            <View style={styles.logo}>
+                <Logo />
+            </View>
+            <View role="tablist" aria-label="Menu" style={styles.items}>
+                {Object.entries(MENU_ENTRIES).map(([routeName, entry]) => (
+                    <DrawerMenuItem
+                        key={routeName}
+                        {...entry}
+                        isActive={state.routes[state.index]?.name === routeName}
+                        onPress={() => {
+                            navigation.navigate(routeName)
+                            navigation.closeDrawer()
+                        }}
+                    />
+                ))}
+            </View>
+        </ScrollView>
+    )
+}
+
+const styles = StyleSheet.create({
+    content: { flexGrow: 1, paddingHorizontal: spacing.md },
+    logo: { alignItems: 'flex-start', paddingVertical: spacing.xl, paddingHorizontal: spacing.md },
+    items: { flexGrow: 1 },
+})

@@ -1,0 +1,47 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+
+import WelcomeScreen from '@ripline/screens/auth/WelcomeScreen'
+import OwnedPartScreen from '@ripline/screens/collection/OwnedPartScreen'
+import ComboEditorScreen from '@ripline/screens/combos/ComboEditorScreen'
+import ManualEntryScreen from '@ripline/screens/launches/ManualEntryScreen'
+import SensorScreen from '@ripline/screens/launches/SensorScreen'
+import SessionDetailScreen from '@ripline/screens/launches/SessionDetailScreen'
+import MatchEditorScreen from '@ripline/screens/matches/MatchEditorScreen'
+import OpponentDetailScreen from '@ripline/screens/opponents/OpponentDetailScreen'
+import type { RootParamList } from '@ripline/types/navigation'
+
+import HomeNavigator from './HomeNavigator'
+import { renderScreenLayout } from './ScreenBoundary'
+
+interface RootNavigatorProps {
+    isSignedIn: boolean
+}
+
+const Stack = createNativeStackNavigator<RootParamList>()
+
+export default function RootNavigator({ isSignedIn }: RootNavigatorProps) {
+    return (
+        <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+            {isSignedIn ? (
+                <>
+                    <Stack.Screen name="Home" component={HomeNavigator} />
+
+                    <Stack.Screen name="OwnedPart" component={OwnedPartScreen} />
+
+                    <Stack.Screen name="ComboEditor" component={ComboEditorScreen} />
+                    <Stack.Screen name="OpponentDetail" component={OpponentDetailScreen} />
+
+                    <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
+
+                    <Stack.Screen name="Sensor" component={SensorScreen} />
+                    <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
+                    <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
+                </>
+            ) : (
+                <>
+                    <Stack.Screen name="Welcome" component={WelcomeScreen} />
+                </>
+            )}
+        </Stack.Navigator>
+    )
+}

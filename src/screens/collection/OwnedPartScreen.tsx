@@ -1,0 +1,9 @@
+import Screen from '@ripline/components/molecules/Screen'
+
+export default function OwnedPartScreen() {
+    return (
+        <Screen title="Part" navigationButton="back">
+            {null}
+        </Screen>
+    )
+}

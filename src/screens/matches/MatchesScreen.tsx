@@ -1,0 +1,9 @@
+import Screen from '@ripline/components/molecules/Screen'
+
+export default function MatchesScreen() {
+    return (
+        <Screen title="Matches" navigationButton="menu">
+            {null}
+        </Screen>
+    )
+}

@@ -1,0 +1,9 @@
+import Screen from '@ripline/components/molecules/Screen'
+
+export default function SettingsScreen() {
+    return (
+        <Screen title="Settings" navigationButton="menu">
+            {null}
+        </Screen>
+    )
+}

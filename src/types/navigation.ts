@@ -1,0 +1,60 @@
+import type { DrawerScreenProps } from '@react-navigation/drawer'
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
+import type { NativeStackScreenProps } from '@react-navigation/native-stack'
+
+export type HomeParamList = {
+    Profile: undefined
+
+    Catalogue: undefined
+
+    Collection: undefined
+
+    Combos: undefined
+
+    LaunchLog: { comboId?: string } | undefined
+
+    Matches: { comboId?: string; opponentId?: string } | undefined
+
+    Opponents: undefined
+
+    Settings: undefined
+}
+
+export type RootParamList = {
+    // Account
+    Welcome: undefined
+    Home: NavigatorScreenParams<HomeParamList> | undefined
+
+    // Catalogue and collection
+    OwnedPart: { ownedPartId: string }
+
+    // Combos and opponents
+    ComboEditor: { comboId?: string } | undefined
+    OpponentDetail: { opponentId: string }
+
+    // Matches
+    MatchEditor: { matchId?: string; opponentId?: string } | undefined
+
+    // Launches
+    Sensor: undefined
+    ManualEntry: undefined
+    SessionDetail: { sessionId: string }
+}
+
+export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<
+    RootParamList,
+    Name
+>
+
+export type HomeScreenProps<Name extends keyof HomeParamList> = CompositeScreenProps<
+    DrawerScreenProps<HomeParamList, Name>,
+    RootScreenProps<'Home'>
+>
+
+type AppParamList = RootParamList
+
+declare global {
+    namespace ReactNavigation {
+        interface RootParamList extends AppParamList {}
+    }
+}

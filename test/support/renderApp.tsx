@@ -1,0 +1,31 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+
+import App from '@ripline/App'
+import type { ApiClient } from '@ripline/types/api'
+
+import type { TestPhone } from './TestPhone'
+
+/** Runs the timers and promises that are due within `durationMs`. It requires fake timers. */
+export function advanceTime(durationMs = 0) {
+    return act(() => jest.advanceTimersByTimeAsync(durationMs))
+}
+
+/** Starts the whole app on what `phone` has stored. It requires fake timers. */
+export async function renderApp(phone: TestPhone<ApiClient>) {
+    await phone.resetStore()
+    render(<App dependencies={phone} store={phone.store} />)
+    await advanceTime()
+}
+
+/** Presses a control and lets the resulting saves and navigation finish. */
+export async function press(name: string | RegExp, role = 'button') {
+    fireEvent.press(screen.getByRole(role, { name }))
+    await advanceTime()
+}
+
+export async function openFromMenu(name: string) {
+    await press('Open menu')
+    // Animated props do not update under Jest, so the drawer always counts as hidden.
+    fireEvent.press(screen.getByRole('tab', { name, includeHiddenElements: true }))
+    await advanceTime()
+}
