@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native'
 
 import App from '@ripline/App'
 import type { ApiClient } from '@ripline/types/api'
@@ -26,6 +26,7 @@ export async function press(name: string | RegExp, role = 'button') {
 export async function openFromMenu(name: string) {
     await press('Open menu')
     // Animated props do not update under Jest, so the drawer always counts as hidden.
-    fireEvent.press(screen.getByRole('tab', { name, includeHiddenElements: true }))
+    const hidden = { includeHiddenElements: true }
+    fireEvent.press(within(screen.getByLabelText('Menu', hidden)).getByLabelText(name, hidden))
     await advanceTime()
 }
