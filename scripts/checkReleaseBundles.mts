@@ -5,7 +5,7 @@ import path from 'node:path'
 
 const OUTPUT_DIRECTORY = '.output/bundles'
 const EXCLUDED_DIRECTORIES = ['dev', 'test']
-const HERMESC_PATH_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
+const HERMESC_PATH_BY_HOST: Partial<Record<string, string>> = {
     darwin: 'node_modules/hermes-compiler/hermesc/osx-bin/hermesc',
     linux: 'node_modules/hermes-compiler/hermesc/linux64-bin/hermesc',
     win32: 'node_modules/hermes-compiler/hermesc/win64-bin/hermesc.exe',
