@@ -1,3 +1,9 @@
+const reactNativeConfig = require('@react-native/eslint-config')
+
+const typescriptOverride = reactNativeConfig.overrides.find(
+    ({ parser }) => parser === '@typescript-eslint/parser',
+)
+
 const restrictImports = patterns => ({
     'no-restricted-imports': ['error', { patterns: ['**/dev/**', '**/test/**', ...patterns] }],
 })
@@ -30,7 +36,7 @@ module.exports = {
                 'react',
             ]),
         },
-        { files: ['*.mts'], parser: '@typescript-eslint/parser' },
+        { ...typescriptOverride, files: ['*.mts'] },
         { files: ['dev/**', 'e2e/**'], env: { browser: true, node: true } },
         { files: ['scripts/**', 'bench/**', 'test/**'], env: { node: true } },
         { files: ['test/**'], env: { jest: true } },
