@@ -1,4 +1,4 @@
-import { expect, type Page, type Route } from '@playwright/test'
+import type { Page, Route } from '@playwright/test'
 
 import { TOKEN_STORAGE_KEY } from '../../dev/preview/browserTokenStore'
 import type { PreviewControls } from '../../dev/preview/createPreview'
@@ -47,14 +47,6 @@ export class Phone {
             })
         }
         await this.page.goto(`${PREVIEW_ORIGIN}/?insets&api=${this.serverUrl}`)
-    }
-
-    /** Opens a screen from the drawer. The current screen must show the menu button. */
-    async openScreen(menuLabel: string): Promise<void> {
-        const menuItem = this.page.getByRole('tablist', { name: 'Menu' }).getByLabel(menuLabel)
-        await this.page.getByRole('button', { name: 'Open menu' }).click()
-        await menuItem.click()
-        await expect(this.page.locator('[role=tablist][aria-label=Menu]')).not.toBeInViewport()
     }
 
     setOffline(isOffline: boolean): Promise<void> {
