@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native'
+import { memo } from 'react'
+
+import ResultBadge from '@ripline/components/atoms/ResultBadge'
+import SyncMark from '@ripline/components/atoms/SyncMark'
+import ListRow from '@ripline/components/molecules/ListRow'
+import { formatDay } from '@ripline/domain/dates'
+import { joinDetails } from '@ripline/domain/format'
+import { formatMatchup, formatScore, getOpponentLabel } from '@ripline/domain/matches/matchLabels'
+import { useAppSelector } from '@ripline/hooks/storeHooks'
+import { selectAssembledCombosById } from '@ripline/store/combos/comboSelectors'
+import { selectOpponentsById } from '@ripline/store/opponents/opponentSelectors'
+import type { Local, Match } from '@ripline/types/records'
+
+interface MatchRowProps {
+    match: Local<Match>
+    /** `date` shows the day and the event, for a list of one opponent's matches. */
+    titleField?: 'opponent' | 'date'
+    isFirst?: boolean
+    isLast?: boolean
+}
+
+/** Opens the match in the editor. */
+function MatchRow({ match, titleField = 'opponent', isFirst, isLast }: MatchRowProps) {
+    const navigation = useNavigation()
+    const combosById = useAppSelector(selectAssembledCombosById)
+    const opponentsById = useAppSelector(selectOpponentsById)
+    return (
+        <ListRow
+            isFirst={isFirst}
+            isLast={isLast}
+            leading={<ResultBadge result={match.result} />}
+            title={
+                titleField === 'opponent'
+                    ? getOpponentLabel(opponentsById, match.opponentId)
+                    : joinDetails([formatDay(match.date), match.eventName])
+            }
+            badge={<SyncMark synced={match.synced} rejection={match.rejection} />}
+            subtitle={formatMatchup(combosById, match)}
+            value={formatScore(match)}
+            onPress={() => navigation.navigate('MatchEditor', { matchId: match.id })}
+        />
+    )
+}
+
+export default memo(MatchRow)
