@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 
+import { createCatalogueSearchIndex } from '@ripline/domain/catalogue/catalogueSearch'
 import { indexById } from '@ripline/domain/indexById'
 import type { RootState } from '@ripline/store/types'
 
@@ -7,6 +8,12 @@ import type { RootState } from '@ripline/store/types'
 export const selectCatalogParts = (state: RootState) => state.catalogue.parts
 
 export const selectCatalogPartsById = createSelector(selectCatalogParts, parts => indexById(parts))
+
+/** Pass it to `searchCatalogue`. It leaves out retired parts. */
+export const selectCatalogueSearchIndex = createSelector(
+    selectCatalogParts,
+    createCatalogueSearchIndex,
+)
 
 export const selectProducts = (state: RootState) => state.catalogue.products
 
