@@ -1,4 +1,4 @@
-import { type ChildProcess, spawn } from 'node:child_process'
+import { type ChildProcess, execFileSync, spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
@@ -64,6 +64,11 @@ export class TestServer {
             this.serverProcess.kill(signal)
             await once(this.serverProcess, 'exit')
         }
+    }
+
+    /** Runs an operator's command, such as `backup FILE`, on this server's data. */
+    runCommand(...commandArguments: string[]): void {
+        execFileSync(SERVER_BINARY_PATH, commandArguments, { env: this.environment })
     }
 
     async dispose(): Promise<void> {
