@@ -71,7 +71,7 @@ function createMatch(
         date: time.format('YYYY-MM-DD'),
         eventName: event.name,
         opponentId: opponent.id,
-        myComboId: myDeck[0]!.id,
+        myComboId: isDeckMatch ? null : myDeck[0]!.id,
         isComboDeleted: false,
         opponentComboText: opponentDeck[0]!,
         targetPoints: isResultOnly ? null : targetPoints,
