@@ -55,3 +55,20 @@ export function getRecentForm(matches: readonly { result: MatchResult }[]): Matc
         .map(match => match.result)
         .reverse()
 }
+
+/** Orders records from best to worst. Among records without a win, fewer losses rank first. */
+export function compareBestFirst(left: ResultCounts, right: ResultCounts): number {
+    return (
+        calculateWilsonLowerBound(right) - calculateWilsonLowerBound(left) ||
+        left.lossCount - right.lossCount
+    )
+}
+
+export function sumResultCounts({ winCount, lossCount, drawCount }: ResultCounts): number {
+    return winCount + lossCount + drawCount
+}
+
+/** Returns the same record from the other side's point of view. */
+export function invertCounts({ winCount, lossCount, drawCount }: ResultCounts): ResultCounts {
+    return { winCount: lossCount, lossCount: winCount, drawCount }
+}

@@ -41,3 +41,7 @@ export const selectComboSummaries = createSelector(
         })
     },
 )
+
+export const selectComboSummariesById = createSelector(selectComboSummaries, summaries =>
+    indexById(summaries),
+)
