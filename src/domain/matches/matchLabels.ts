@@ -1,8 +1,10 @@
-import uniq from 'lodash/uniq'
-
 import { type AssembledCombo, getComboLabel } from '@ripline/domain/combos/assembledCombo'
 import { formatCount, joinDetails } from '@ripline/domain/format'
-import type { Battle, Match, Opponent } from '@ripline/types/records'
+import type { Match, Opponent } from '@ripline/types/records'
+
+import { listBattleComboIds, listOpponentComboTexts } from './battleCombos'
+import type { Score } from './battleScoring'
+import { formatResultCounts, type ResultCounts } from './resultCounts'
 
 type CombosById = ReadonlyMap<string, AssembledCombo>
 
@@ -11,11 +13,6 @@ export function getOpponentLabel(
     opponentId: string,
 ): string {
     return opponentsById.get(opponentId)?.name ?? 'Deleted opponent'
-}
-
-/** Returns the distinct combos that the player used in `battles`, in order of first use. */
-export function listBattleComboIds(battles: readonly Battle[]): string[] {
-    return uniq(battles.flatMap(battle => battle.myComboId ?? []))
 }
 
 /** Names the player's side of a match: the combo, "3 combos", "No combo" or "Deleted combo". */
@@ -35,9 +32,24 @@ export function formatMatchup(combosById: CombosById, match: Match): string {
     if (listBattleComboIds(match.battles).length > 1) {
         return joinDetails([comboLabel, formatCount(match.battles.length, 'battle')])
     }
-    return match.opponentComboText ? `${comboLabel} vs ${match.opponentComboText}` : comboLabel
+    const opponentComboCount = listOpponentComboTexts(match.battles).length
+    const opponentComboLabel =
+        opponentComboCount > 1 ? formatCount(opponentComboCount, 'combo') : match.opponentComboText
+    return opponentComboLabel ? `${comboLabel} vs ${opponentComboLabel}` : comboLabel
 }
 
-export function formatScore({ myPoints, theirPoints }: Pick<Match, 'myPoints' | 'theirPoints'>) {
+export function formatScore({ myPoints, theirPoints }: Score): string {
     return `${myPoints}–${theirPoints}`
+}
+
+/** Formats "You lead 5–3", "You trail 1–2", "Level at 2–2" or "First match". */
+export function formatHeadToHead(counts: ResultCounts): string {
+    const { winCount, lossCount, drawCount } = counts
+    if (winCount + lossCount + drawCount === 0) {
+        return 'First match'
+    }
+    if (winCount === lossCount) {
+        return `Level at ${formatResultCounts(counts)}`
+    }
+    return `You ${winCount > lossCount ? 'lead' : 'trail'} ${formatResultCounts(counts)}`
 }
