@@ -27,6 +27,7 @@ func (h *handlers) newAuthenticationMiddleware() gin.HandlerFunc {
 			err = h.authenticateUser(c)
 		}
 		if err != nil {
+			discardBody(c)
 			respondWithError(c, err)
 		}
 	}

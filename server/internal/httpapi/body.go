@@ -25,6 +25,8 @@ func readBody(c *gin.Context, maxBytes int) ([]byte, error) {
 	_, isTooLarge := errors.AsType[*http.MaxBytesError](err)
 	switch {
 	case isTooLarge:
+		// Otherwise net/http waits for the rest of the body before it sends the response.
+		c.Header("Connection", "close")
 		return nil, newTooLargeError(maxBytes)
 	case errors.Is(err, os.ErrDeadlineExceeded):
 		return nil, errBodyTimeout
@@ -32,6 +34,15 @@ func readBody(c *gin.Context, maxBytes int) ([]byte, error) {
 		return nil, validation.NewFieldError("body", "is incomplete")
 	default:
 		return body, nil
+	}
+}
+
+// discardBody reads the body of a refused request. net/http would close the connection on a large unread body, and a
+// phone that is still uploading would see a network error in place of the status.
+func discardBody(c *gin.Context) {
+	if c.Request.ContentLength <= int64(maxPushBytes) {
+		// The refusal is the response whether or not the body arrives.
+		_, _ = io.CopyN(io.Discard, c.Request.Body, int64(maxPushBytes))
 	}
 }
 
