@@ -13,7 +13,7 @@ export type HomeParamList = {
 
     LaunchLog: { comboId?: string } | undefined
 
-    Matches: { comboId?: string; opponentId?: string } | undefined
+    Matches: { comboId?: string; opponentId?: string; eventName?: string } | undefined
 
     Opponents: undefined
 
@@ -33,12 +33,19 @@ export type RootParamList = {
     OpponentDetail: { opponentId: string }
 
     // Matches
-    MatchEditor: { matchId?: string; opponentId?: string } | undefined
+    /** With `shouldResume`, the unfinished match opens without a question. */
+    MatchEditor: { matchId?: string; opponentId?: string; shouldResume?: boolean } | undefined
 
     // Launches
     Sensor: undefined
     ManualEntry: undefined
     SessionDetail: { sessionId: string }
+}
+
+/** The screens inside `MatchEditor`, which share one form. */
+export type MatchEditorParamList = {
+    MatchForm: undefined
+    BattleScoring: undefined
 }
 
 export type RootScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<

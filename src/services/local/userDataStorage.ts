@@ -34,6 +34,7 @@ export const EMPTY_USER_DATA: UserData = {
         syncPosition: null,
         lastSyncedAt: null,
         isAccountDeletionRequested: false,
+        unfinishedMatch: null,
         lastSensor: null,
     },
 }
