@@ -1,6 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native'
 import { useEffect } from 'react'
 
+import RejectedRecordsNotifier from '@ripline/components/organisms/sync/RejectedRecordsNotifier'
 import { useAppDispatch, useAppSelector } from '@ripline/hooks/storeHooks'
 import StartupScreen from '@ripline/screens/startup/StartupScreen'
 import { selectAccount } from '@ripline/store/account/accountSlice'
@@ -33,6 +34,7 @@ export default function AppNavigation() {
     return (
         <NavigationContainer theme={navigationTheme}>
             <RootNavigator isSignedIn={account.phase === 'signedIn'} />
+            {account.phase === 'signedIn' && <RejectedRecordsNotifier />}
         </NavigationContainer>
     )
 }

@@ -6,6 +6,7 @@ import Logo from '@ripline/components/atoms/Logo'
 import { spacing } from '@ripline/theme'
 import type { HomeParamList } from '@ripline/types/navigation'
 
+import DrawerFooter from './DrawerFooter'
 import DrawerMenuItem, { type DrawerMenuItemProps } from './DrawerMenuItem'
 
 type MenuEntry = Pick<DrawerMenuItemProps, 'label' | 'icon' | 'countedType'>
@@ -24,6 +25,10 @@ const MENU_ENTRIES: Record<keyof HomeParamList, MenuEntry> = {
 export default function DrawerMenu({ state, navigation }: DrawerContentComponentProps) {
     const insets = useSafeAreaInsets()
     const isOpen = useDrawerStatus() === 'open'
+    const openScreen = (routeName: string) => {
+        navigation.navigate(routeName)
+        navigation.closeDrawer()
+    }
     return (
         <ScrollView
             aria-hidden={!isOpen}
@@ -41,13 +46,11 @@ export default function DrawerMenu({ state, navigation }: DrawerContentComponent
                         key={routeName}
                         {...entry}
                         isActive={state.routes[state.index]?.name === routeName}
-                        onPress={() => {
-                            navigation.navigate(routeName)
-                            navigation.closeDrawer()
-                        }}
+                        onPress={() => openScreen(routeName)}
                     />
                 ))}
             </View>
+            <DrawerFooter onPress={() => openScreen('Settings')} />
         </ScrollView>
     )
 }

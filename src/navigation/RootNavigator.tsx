@@ -1,5 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 
+import ResetConfirmationScreen from '@ripline/screens/auth/ResetConfirmationScreen'
+import ResetRequestScreen from '@ripline/screens/auth/ResetRequestScreen'
+import SignInScreen from '@ripline/screens/auth/SignInScreen'
+import SignUpScreen from '@ripline/screens/auth/SignUpScreen'
 import WelcomeScreen from '@ripline/screens/auth/WelcomeScreen'
 import OwnedPartScreen from '@ripline/screens/collection/OwnedPartScreen'
 import ComboEditorScreen from '@ripline/screens/combos/ComboEditorScreen'
@@ -8,6 +12,8 @@ import SensorScreen from '@ripline/screens/launches/SensorScreen'
 import SessionDetailScreen from '@ripline/screens/launches/SessionDetailScreen'
 import MatchEditorScreen from '@ripline/screens/matches/MatchEditorScreen'
 import OpponentDetailScreen from '@ripline/screens/opponents/OpponentDetailScreen'
+import DisplayNameScreen from '@ripline/screens/settings/DisplayNameScreen'
+import RejectedRecordsScreen from '@ripline/screens/settings/RejectedRecordsScreen'
 import type { RootParamList } from '@ripline/types/navigation'
 
 import HomeNavigator from './HomeNavigator'
@@ -25,6 +31,8 @@ export default function RootNavigator({ isSignedIn }: RootNavigatorProps) {
             {isSignedIn ? (
                 <>
                     <Stack.Screen name="Home" component={HomeNavigator} />
+                    <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
+                    <Stack.Screen name="RejectedRecords" component={RejectedRecordsScreen} />
 
                     <Stack.Screen name="OwnedPart" component={OwnedPartScreen} />
 
@@ -40,6 +48,10 @@ export default function RootNavigator({ isSignedIn }: RootNavigatorProps) {
             ) : (
                 <>
                     <Stack.Screen name="Welcome" component={WelcomeScreen} />
+                    <Stack.Screen name="SignUp" component={SignUpScreen} />
+                    <Stack.Screen name="SignIn" component={SignInScreen} />
+                    <Stack.Screen name="ResetRequest" component={ResetRequestScreen} />
+                    <Stack.Screen name="ResetConfirmation" component={ResetConfirmationScreen} />
                 </>
             )}
         </Stack.Navigator>

@@ -23,6 +23,12 @@ export type HomeParamList = {
 export type RootParamList = {
     // Account
     Welcome: undefined
+    SignUp: { email: string } | undefined
+    SignIn: { email: string } | undefined
+    ResetRequest: { email: string }
+    ResetConfirmation: { email: string }
+    DisplayName: undefined
+    RejectedRecords: undefined
     Home: NavigatorScreenParams<HomeParamList> | undefined
 
     // Catalogue and collection

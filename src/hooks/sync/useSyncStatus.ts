@@ -3,7 +3,7 @@ import { formatCount } from '@ripline/domain/format'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import {
     selectPendingCount,
-    selectRejectedRecords,
+    selectRejectedCount,
     selectSyncStatus,
     type SyncStatus,
 } from '@ripline/store/sync/syncSelectors'
@@ -23,7 +23,7 @@ const APPEARANCES: Record<SyncStatus, { icon: IconName; color: ColorName }> = {
 export function useSyncStatus() {
     const status = useAppSelector(selectSyncStatus)
     const pendingCount = useAppSelector(selectPendingCount)
-    const rejectedCount = useAppSelector(state => selectRejectedRecords(state).length)
+    const rejectedCount = useAppSelector(selectRejectedCount)
     const pendingLabel = `${formatCount(pendingCount, 'change')} waiting`
     const labels: Record<SyncStatus, string> = {
         synced: 'Everything is synced',

@@ -5,6 +5,7 @@ import {
     createTypedRecord,
     getTable,
     listAllRecords,
+    listUnsyncedRecords,
     type RecordTables,
 } from '@ripline/domain/records/recordTables'
 import type { PushResult } from '@ripline/types/api'
@@ -48,4 +49,11 @@ export function planFullUpload(tables: RecordTables): TypedRecord[] {
     return listAllRecords(tables)
         .filter(({ record }) => record.synced)
         .map(({ type, record }) => createTypedRecord(type, { ...record, synced: false }))
+}
+
+/** Marks every rejected record as pending. It keeps its stamp, so a newer edit elsewhere still wins. */
+export function planResend(tables: RecordTables): TypedRecord[] {
+    return listUnsyncedRecords(tables)
+        .filter(({ record }) => record.rejection)
+        .map(({ type, record }) => createTypedRecord(type, { ...record, rejection: undefined }))
 }

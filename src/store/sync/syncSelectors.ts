@@ -17,8 +17,10 @@ export const selectRejectedRecords = createSelector(selectUnsyncedRecords, unsyn
     unsyncedRecords.filter(({ record }) => record.rejection),
 )
 
+export const selectRejectedCount = (state: RootState) => selectRejectedRecords(state).length
+
 export const selectPendingCount = (state: RootState) =>
-    selectUnsyncedRecords(state).length - selectRejectedRecords(state).length
+    selectUnsyncedRecords(state).length - selectRejectedCount(state)
 
 /** True while this phone's first pull runs. A list without rows then shows a skeleton. */
 export const selectIsFirstSyncRunning = (state: RootState) =>
@@ -41,7 +43,7 @@ export type SyncStatus =
 /** Returns the one fact about sync that matters most. Only a rejection needs the player to act. */
 export function selectSyncStatus(state: RootState): SyncStatus {
     const activity = selectSyncActivity(state)
-    if (selectRejectedRecords(state).length > 0) {
+    if (selectRejectedCount(state) > 0) {
         return 'rejected'
     }
     if (!selectIsOnline(state)) {
