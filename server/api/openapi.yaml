@@ -339,7 +339,7 @@ components:
             description: |
                 Responses give timestamps in UTC with exactly three fractional digits, so that they compare as strings.
                 A record with `deletedAt` is a tombstone: its other properties are checked for type only, so that a
-                rejected record can always be deleted.
+                rejected record can always be deleted. Its arrays are cut to their `maxItems`.
             required: [id, createdAt, updatedAt]
             properties:
                 id: { type: string, format: uuid }

@@ -60,7 +60,8 @@ func LoadStorage(environment []string) (Storage, error) {
 func Load(environment []string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: env.ToMap(environment)})
 	if err != nil {
-		return Config{}, err
+		// Every other setting is text, which cannot fail to parse.
+		return Config{}, fmt.Errorf("RIPLINE_SMTP_PORT must be a port number: %w", err)
 	}
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
 	config.TrustedProxies = trimEntries(config.TrustedProxies)

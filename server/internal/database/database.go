@@ -6,6 +6,7 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
+	"io/fs"
 	"net/url"
 	"os"
 	"path/filepath"
@@ -66,6 +67,9 @@ func Open(ctx context.Context, path string) (*Database, error) {
 }
 
 func (database *Database) connect(ctx context.Context, path string) (err error) {
+	if err = createPrivateFile(path); err != nil {
+		return err
+	}
 	if database.writePool, err = openPool(path, writeOptions, 1); err != nil {
 		return err
 	}
@@ -80,6 +84,18 @@ func (database *Database) connect(ctx context.Context, path string) (err error) 
 	}
 	database.reader, err = openGORM(database.readPool)
 	return err
+}
+
+// createPrivateFile creates path, unless it exists. SQLite would make a new database readable by every user.
+func createPrivateFile(path string) error {
+	file, err := os.OpenFile(path, os.O_CREATE|os.O_EXCL, 0o600)
+	if errors.Is(err, fs.ErrExist) {
+		return nil
+	}
+	if err != nil {
+		return err
+	}
+	return file.Close()
 }
 
 func openPool(path, options string, connectionCount int) (*sql.DB, error) {

@@ -21,7 +21,8 @@ func Decode(schema *openapi3.Schema, data []byte) (Object, error) {
 	return decoder{}.decodeObject(schema, data, "")
 }
 
-// DecodeIgnoringConstraints is Decode with type checks only. An absent required property gets its zero value.
+// DecodeIgnoringConstraints is Decode with type checks only. An absent required property gets its zero value. Items
+// beyond maxItems are dropped, because filling in their defaults would multiply the size of the input.
 func DecodeIgnoringConstraints(schema *openapi3.Schema, data []byte) (Object, error) {
 	return decoder{ignoresConstraints: true}.decodeObject(schema, data, "")
 }
@@ -136,7 +137,10 @@ func (decoder decoder) decodeArray(schema *openapi3.Schema, data json.RawMessage
 		if err != nil {
 			return nil, err
 		}
-		if !decoder.ignoresConstraints && schema.MaxItems != nil && uint64(len(items)) == *schema.MaxItems {
+		if schema.MaxItems != nil && uint64(len(items)) == *schema.MaxItems {
+			if decoder.ignoresConstraints {
+				break
+			}
 			return nil, NewFieldError(field, "must have at most %d items", *schema.MaxItems)
 		}
 		item, err := decoder.decodeValue(schema.Items.Value, itemData, fmt.Sprintf("%s[%d]", field, len(items)))
