@@ -1,12 +1,16 @@
-import { useState } from 'react'
+import { type Ref, useState } from 'react'
 import { RefreshControl, StyleSheet, View } from 'react-native'
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import {
+    KeyboardAwareScrollView,
+    type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller'
 
 import { spacing, useTheme } from '@ripline/theme'
 
 import Screen, { type ScreenProps } from './Screen'
 
 interface ScrollScreenProps extends Omit<ScreenProps, 'onFooterHeightChange'> {
+    scrollViewRef?: Ref<KeyboardAwareScrollViewRef>
     refreshing?: boolean
     /** Enables pull to refresh. */
     onRefresh?: () => void
@@ -17,6 +21,7 @@ const FOCUSED_FIELD_MARGIN = 48
 
 /** A `Screen` that scrolls and spaces its children, and keeps the focused field above the keyboard. */
 export default function ScrollScreen({
+    scrollViewRef,
     refreshing = false,
     onRefresh,
     children,
@@ -27,6 +32,7 @@ export default function ScrollScreen({
     return (
         <Screen {...screenProps} onFooterHeightChange={setFooterHeight}>
             <KeyboardAwareScrollView
+                ref={scrollViewRef}
                 tabIndex={0}
                 bottomOffset={(screenProps.footer ? footerHeight : 0) + FOCUSED_FIELD_MARGIN}
                 keyboardShouldPersistTaps="handled"

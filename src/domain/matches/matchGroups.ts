@@ -9,7 +9,8 @@ import { countResults, type ResultCounts } from './resultCounts'
 export interface MatchGroup {
     key: string
     date: string
-    eventName: string | null
+    /** Empty for matches without an event. */
+    eventName: string
     resultCounts: ResultCounts
     matches: Local<Match>[]
 }
@@ -28,7 +29,7 @@ function groupMatches(
         return {
             key,
             date,
-            eventName,
+            eventName: eventName ?? '',
             resultCounts: countResults(groupedMatches),
             matches: groupedMatches,
         }

@@ -1,12 +1,18 @@
 import { type AssembledCombo, getComboLabel } from '@ripline/domain/combos/assembledCombo'
+import { formatDay } from '@ripline/domain/dates'
 import { formatCount, joinDetails } from '@ripline/domain/format'
 import type { Match, Opponent } from '@ripline/types/records'
 
-import { listBattleComboIds, listOpponentComboTexts } from './battleCombos'
+import { type BattleCombos, listBattleComboIds, listOpponentComboTexts } from './battleCombos'
 import type { Score } from './battleScoring'
-import { formatResultCounts, type ResultCounts } from './resultCounts'
+import type { MatchDraft } from './matchDraft'
+import { formatResultCounts, type ResultCounts, sumResultCounts } from './resultCounts'
 
 type CombosById = ReadonlyMap<string, AssembledCombo>
+
+function joinSides(myLabel: string, theirLabel: string): string {
+    return theirLabel ? `${myLabel} vs ${theirLabel}` : myLabel
+}
 
 export function getOpponentLabel(
     opponentsById: ReadonlyMap<string, Opponent>,
@@ -35,7 +41,17 @@ export function formatMatchup(combosById: CombosById, match: Match): string {
     const opponentComboCount = listOpponentComboTexts(match.battles).length
     const opponentComboLabel =
         opponentComboCount > 1 ? formatCount(opponentComboCount, 'combo') : match.opponentComboText
-    return opponentComboLabel ? `${comboLabel} vs ${opponentComboLabel}` : comboLabel
+    return joinSides(comboLabel, opponentComboLabel)
+}
+
+export function formatBattleMatchup(combosById: CombosById, battle: BattleCombos): string {
+    return joinSides(getComboLabel(combosById, battle.myComboId), battle.opponentComboText)
+}
+
+/** Formats "Jordan · Today · 3 battles". */
+export function describeDraft({ date, battles }: MatchDraft, opponentName: string): string {
+    const battleCount = battles.length > 0 && formatCount(battles.length, 'battle')
+    return joinDetails([opponentName, formatDay(date), battleCount])
 }
 
 export function formatScore({ myPoints, theirPoints }: Score): string {
@@ -44,8 +60,8 @@ export function formatScore({ myPoints, theirPoints }: Score): string {
 
 /** Formats "You lead 5–3", "You trail 1–2", "Level at 2–2" or "First match". */
 export function formatHeadToHead(counts: ResultCounts): string {
-    const { winCount, lossCount, drawCount } = counts
-    if (winCount + lossCount + drawCount === 0) {
+    const { winCount, lossCount } = counts
+    if (sumResultCounts(counts) === 0) {
         return 'First match'
     }
     if (winCount === lossCount) {

@@ -4,6 +4,7 @@ import sortBy from 'lodash/sortBy'
 import type { MatchDraft } from '@ripline/domain/matches/matchDraft'
 import { getOpponentLabel } from '@ripline/domain/matches/matchLabels'
 import { sortByFirstUse } from '@ripline/domain/matches/matchSuggestions'
+import { sortOpponents } from '@ripline/domain/opponents/opponentList'
 import { selectCombos } from '@ripline/store/combos/comboSelectors'
 import {
     selectOpponentsById,
@@ -24,13 +25,8 @@ export function selectDraftOpponentName(state: RootState, draft: MatchDraft): st
 }
 
 /** The last played first, then those never played, the newest first. */
-export const selectRecentOpponents = createSelector(
-    [selectOpponentSummaries, selectMatches],
-    (summaries, matches) =>
-        sortByFirstUse(
-            [...summaries].reverse(),
-            matches.map(match => match.opponentId),
-        ),
+export const selectRecentOpponents = createSelector(selectOpponentSummaries, summaries =>
+    sortOpponents(summaries, 'lastPlayed'),
 )
 
 /** The last played first, then those never played: favourites, then the newest. */

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit'
 import groupBy from 'lodash/groupBy'
 
+import { listEvents } from '@ripline/domain/matches/matchGroups'
 import { compareMatchesNewestFirst } from '@ripline/domain/records/recordOrder'
 import { createSortedRecordsSelector } from '@ripline/store/userData/userDataSelectors'
 import type { Local, Match } from '@ripline/types/records'
@@ -19,3 +20,6 @@ export const selectMatchesByOpponentId = createSelector(
     (matches): Partial<Record<string, Local<Match>[]>> =>
         groupBy(matches, match => match.opponentId),
 )
+
+/** The last played first. */
+export const selectEvents = createSelector(selectMatches, matches => listEvents(matches))

@@ -8,7 +8,6 @@ import { stageOpponent } from '@ripline/store/opponents/stageOpponent'
 import type { AppThunk } from '@ripline/store/types'
 import { selectRecordById } from '@ripline/store/userData/userDataSelectors'
 import { saveRecords, saveUserValues } from '@ripline/store/userData/userDataThunks'
-import type { Match } from '@ripline/types/records'
 import type { UserValues } from '@ripline/types/userValues'
 
 import { selectMatches } from './matchSelectors'
@@ -37,8 +36,13 @@ export const saveNewMatch = (draft: MatchDraft) => saveMatch(draft, { unfinished
 /** Leaves the unfinished match, which is another match, as it is. */
 export const saveEditedMatch = (draft: MatchDraft) => saveMatch(draft)
 
-export const deleteMatch = (match: Match) =>
-    saveRecords(transaction => transaction.remove('matches', match))
+export const deleteMatch = (matchId: string) =>
+    saveRecords((transaction, state) => {
+        const match = selectRecordById(state, 'matches', matchId)
+        if (match) {
+            transaction.remove('matches', match)
+        }
+    })
 
 export const storeUnfinishedMatch = (draft: MatchDraft | null) =>
     saveUserValues({ unfinishedMatch: draft })

@@ -3,6 +3,7 @@ import { memo } from 'react'
 
 import ResultBadge from '@ripline/components/atoms/ResultBadge'
 import SyncMark from '@ripline/components/atoms/SyncMark'
+import Text from '@ripline/components/atoms/Text'
 import ListRow from '@ripline/components/molecules/ListRow'
 import { formatDay } from '@ripline/domain/dates'
 import { joinDetails } from '@ripline/domain/format'
@@ -16,12 +17,14 @@ interface MatchRowProps {
     match: Local<Match>
     /** `date` shows the day and the event, for a list of one opponent's matches. */
     titleField?: 'opponent' | 'date'
+    /** Adds the notes under the combos, to show what a search found. */
+    showsNotes?: boolean
     isFirst?: boolean
     isLast?: boolean
 }
 
 /** Opens the match in the editor. */
-function MatchRow({ match, titleField = 'opponent', isFirst, isLast }: MatchRowProps) {
+function MatchRow({ match, titleField = 'opponent', showsNotes, isFirst, isLast }: MatchRowProps) {
     const navigation = useNavigation()
     const combosById = useAppSelector(selectAssembledCombosById)
     const opponentsById = useAppSelector(selectOpponentsById)
@@ -39,7 +42,13 @@ function MatchRow({ match, titleField = 'opponent', isFirst, isLast }: MatchRowP
             subtitle={formatMatchup(combosById, match)}
             value={formatScore(match)}
             onPress={() => navigation.navigate('MatchEditor', { matchId: match.id })}
-        />
+        >
+            {showsNotes && match.notes !== '' && (
+                <Text variant="secondary" color="text" numberOfLines={2}>
+                    {match.notes}
+                </Text>
+            )}
+        </ListRow>
     )
 }
 

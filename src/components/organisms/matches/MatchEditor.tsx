@@ -1,0 +1,33 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { FormProvider } from 'react-hook-form'
+
+import ConfirmDialog from '@ripline/components/molecules/ConfirmDialog'
+import { type MatchEditorOptions, useMatchEditor } from '@ripline/hooks/matches/useMatchEditor'
+import type { MatchEditorParamList } from '@ripline/types/navigation'
+
+import BattleScoring from './BattleScoring'
+import MatchForm from './MatchForm'
+
+const Stack = createNativeStackNavigator<MatchEditorParamList>()
+
+/** The form and the battle scoring screen, on a stack of their own so that they share the values. */
+export default function MatchEditor({ mode, initialDraft }: MatchEditorOptions) {
+    const { form, actions, leaveDialogProps } = useMatchEditor({ mode, initialDraft })
+    return (
+        <FormProvider {...form}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="MatchForm">
+                    {({ navigation }) => (
+                        <MatchForm
+                            isNew={mode !== 'edit'}
+                            actions={actions}
+                            onOpenBattles={() => navigation.navigate('BattleScoring')}
+                        />
+                    )}
+                </Stack.Screen>
+                <Stack.Screen name="BattleScoring" component={BattleScoring} />
+            </Stack.Navigator>
+            <ConfirmDialog {...leaveDialogProps} />
+        </FormProvider>
+    )
+}

@@ -1,0 +1,116 @@
+import { useEffect, useRef } from 'react'
+import { useFormState } from 'react-hook-form'
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
+
+import Button from '@ripline/components/atoms/Button'
+import ButtonRow from '@ripline/components/atoms/ButtonRow'
+import IconButton from '@ripline/components/atoms/IconButton'
+import Banner from '@ripline/components/molecules/Banner'
+import ConfirmDialog from '@ripline/components/molecules/ConfirmDialog'
+import FormTextField from '@ripline/components/molecules/FormTextField'
+import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
+import { formatCount } from '@ripline/domain/format'
+import { LIMITS } from '@ripline/domain/limits.generated'
+import { useMatchDraft } from '@ripline/hooks/matches/useMatchDraft'
+import type { MatchEditorActions } from '@ripline/hooks/matches/useMatchEditor'
+import { useAppSelector } from '@ripline/hooks/storeHooks'
+import { useDisclosure } from '@ripline/hooks/useDisclosure'
+import { selectRecordById } from '@ripline/store/userData/userDataSelectors'
+
+import DateAndEventFields from './DateAndEventFields'
+import MyComboSection from './MyComboSection'
+import OpponentComboField from './OpponentComboField'
+import OpponentSection from './OpponentSection'
+import ScoreCard from './ScoreCard'
+
+interface MatchFormProps {
+    isNew: boolean
+    actions: MatchEditorActions
+    onOpenBattles: () => void
+}
+
+export default function MatchForm({ isNew, actions, onOpenBattles }: MatchFormProps) {
+    const { draft, errors, control } = useMatchDraft()
+    const { submitCount } = useFormState({ control })
+    const rejection = useAppSelector(
+        state => selectRecordById(state, 'matches', draft.matchId)?.rejection,
+    )
+    const deleteDialog = useDisclosure()
+    const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)
+
+    // The form focuses an invalid text field itself; the other controls need scrolling to.
+    const isOpponentMissing = Boolean(errors.opponentId)
+    const isResultMissing = Boolean(errors.chosenResult)
+    useEffect(() => {
+        if (isOpponentMissing) {
+            scrollViewRef.current?.scrollTo({ y: 0 })
+        }
+    }, [isOpponentMissing, isResultMissing, submitCount])
+
+    return (
+        <ScrollScreen
+            key={draft.matchId}
+            scrollViewRef={scrollViewRef}
+            title={isNew ? 'New match' : 'Edit match'}
+            navigationButton="close"
+            actions={
+                !isNew && (
+                    <IconButton
+                        icon="trash-can-outline"
+                        label="Delete match"
+                        onPress={deleteDialog.open}
+                    />
+                )
+            }
+            banner={rejection && <Banner tone="error" message={rejection.message} />}
+            footer={
+                <ButtonRow>
+                    {isNew && (
+                        <Button
+                            variant="secondary"
+                            label="Save and next"
+                            onPress={actions.saveAndStartNext}
+                        />
+                    )}
+                    <Button label="Save match" onPress={actions.saveAndClose} />
+                </ButtonRow>
+            }
+        >
+            <DateAndEventFields />
+            <OpponentSection />
+            <MyComboSection onOpenBattles={onOpenBattles} />
+            <OpponentComboField onOpenBattles={onOpenBattles} />
+            <ScoreCard />
+            <Button
+                variant="secondary"
+                icon="scoreboard-outline"
+                label={
+                    draft.battles.length === 0
+                        ? 'Score battle by battle'
+                        : `Review ${formatCount(draft.battles.length, 'battle')}`
+                }
+                onPress={onOpenBattles}
+            />
+            <FormTextField
+                multiline
+                control={control}
+                name="notes"
+                label="Notes"
+                placeholder="What decided it?"
+                characterLimit={LIMITS.Match.notes.maxLength}
+            />
+            <ConfirmDialog
+                destructive
+                visible={deleteDialog.isOpen}
+                title="Delete this match?"
+                message="It will no longer count in your record or your win rates."
+                confirmLabel="Delete"
+                onConfirm={() => {
+                    deleteDialog.close()
+                    void actions.removeMatch()
+                }}
+                onCancel={deleteDialog.close}
+            />
+        </ScrollScreen>
+    )
+}
