@@ -97,10 +97,9 @@ export default function MatchesScreen({ navigation, route }: HomeScreenProps<'Ma
             }
         >
             <MatchList
-                // Another set of results starts at its top.
-                key={JSON.stringify([filters, query])}
                 matches={matches}
-                showsNotes={query !== ''}
+                filters={filters}
+                query={query}
                 header={
                     <View style={styles.listHeader}>
                         {unfinishedMatchRow}

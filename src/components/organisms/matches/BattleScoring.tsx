@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { useWindowDimensions } from 'react-native'
 
@@ -23,11 +22,14 @@ import BattleHistory from './BattleHistory'
 import FinishGrid from './FinishGrid'
 import Scoreboard from './Scoreboard'
 
+interface BattleScoringProps {
+    onClose: () => void
+}
+
 // Below this window height, the full-size score pushes the last finish off the screen.
 const MIN_HEIGHT_FOR_FULL_SIZE = 700
 
-export default function BattleScoring() {
-    const navigation = useNavigation()
+export default function BattleScoring({ onClose }: BattleScoringProps) {
     const { haptics, keepAwake } = useDependencies()
     const { draft, editDraft } = useMatchDraft()
     const opponentName =
@@ -49,6 +51,7 @@ export default function BattleScoring() {
         <ScrollScreen
             title={isDecided ? 'Match over' : `Battle ${battles.length + 1}`}
             navigationButton="back"
+            onNavigationPress={onClose}
             footer={
                 <ButtonRow>
                     <Button
@@ -61,7 +64,7 @@ export default function BattleScoring() {
                     <Button
                         variant={isDecided ? 'primary' : 'secondary'}
                         label="Finish match"
-                        onPress={navigation.goBack}
+                        onPress={onClose}
                     />
                 </ButtonRow>
             }

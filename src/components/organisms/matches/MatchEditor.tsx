@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { FormProvider } from 'react-hook-form'
 
 import ConfirmDialog from '@ripline/components/molecules/ConfirmDialog'
+import { isMatchDecided } from '@ripline/domain/matches/battleScoring'
 import { type MatchEditorOptions, useMatchEditor } from '@ripline/hooks/matches/useMatchEditor'
 import type { MatchEditorParamList } from '@ripline/types/navigation'
 
@@ -13,9 +14,15 @@ const Stack = createNativeStackNavigator<MatchEditorParamList>()
 /** The form and the battle scoring screen, on a stack of their own so that they share the values. */
 export default function MatchEditor({ mode, initialDraft }: MatchEditorOptions) {
     const { form, actions, leaveDialogProps } = useMatchEditor({ mode, initialDraft })
+    const { battles, targetPoints } = initialDraft
+    const isScoringInProgress =
+        mode === 'resume' && battles.length > 0 && !isMatchDecided(battles, targetPoints)
     return (
         <FormProvider {...form}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Navigator
+                initialRouteName={isScoringInProgress ? 'BattleScoring' : 'MatchForm'}
+                screenOptions={{ headerShown: false }}
+            >
                 <Stack.Screen name="MatchForm">
                     {({ navigation }) => (
                         <MatchForm
@@ -25,7 +32,11 @@ export default function MatchEditor({ mode, initialDraft }: MatchEditorOptions) 
                         />
                     )}
                 </Stack.Screen>
-                <Stack.Screen name="BattleScoring" component={BattleScoring} />
+                <Stack.Screen name="BattleScoring">
+                    {({ navigation }) => (
+                        <BattleScoring onClose={() => navigation.popTo('MatchForm')} />
+                    )}
+                </Stack.Screen>
             </Stack.Navigator>
             <ConfirmDialog {...leaveDialogProps} />
         </FormProvider>

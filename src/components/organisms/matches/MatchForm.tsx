@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react'
 import { useFormState } from 'react-hook-form'
+import { View } from 'react-native'
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller'
 
 import Button from '@ripline/components/atoms/Button'
@@ -37,13 +38,14 @@ export default function MatchForm({ isNew, actions, onOpenBattles }: MatchFormPr
     )
     const deleteDialog = useDisclosure()
     const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)
+    const scoreCardTopRef = useRef(0)
 
     // The form focuses an invalid text field itself; the other controls need scrolling to.
     const isOpponentMissing = Boolean(errors.opponentId)
     const isResultMissing = Boolean(errors.chosenResult)
     useEffect(() => {
-        if (isOpponentMissing) {
-            scrollViewRef.current?.scrollTo({ y: 0 })
+        if (isOpponentMissing || isResultMissing) {
+            scrollViewRef.current?.scrollTo({ y: isOpponentMissing ? 0 : scoreCardTopRef.current })
         }
     }, [isOpponentMissing, isResultMissing, submitCount])
 
@@ -80,7 +82,9 @@ export default function MatchForm({ isNew, actions, onOpenBattles }: MatchFormPr
             <OpponentSection />
             <MyComboSection onOpenBattles={onOpenBattles} />
             <OpponentComboField onOpenBattles={onOpenBattles} />
-            <ScoreCard />
+            <View onLayout={event => (scoreCardTopRef.current = event.nativeEvent.layout.y)}>
+                <ScoreCard />
+            </View>
             <Button
                 variant="secondary"
                 icon="scoreboard-outline"

@@ -1,10 +1,11 @@
-import { FlashList } from '@shopify/flash-list'
-import { type ReactElement, useMemo } from 'react'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import { type ReactElement, useEffect, useMemo, useRef } from 'react'
 
 import { listContentStyles } from '@ripline/components/molecules/Screen'
 import SectionHeader from '@ripline/components/molecules/SectionHeader'
 import { formatDay } from '@ripline/domain/dates'
 import { joinDetails } from '@ripline/domain/format'
+import type { MatchFilters } from '@ripline/domain/matches/matchFilters'
 import { buildMatchListItems, type MatchListItem } from '@ripline/domain/matches/matchGroups'
 import { formatResultCounts } from '@ripline/domain/matches/resultCounts'
 import { usePullToRefresh } from '@ripline/hooks/usePullToRefresh'
@@ -15,7 +16,9 @@ import MatchRow from './MatchRow'
 interface MatchListProps {
     /** Newest first. */
     matches: readonly Local<Match>[]
-    showsNotes: boolean
+    /** The filters and the search text behind `matches`. A change returns the list to its top. */
+    filters: MatchFilters
+    query: string
     header: ReactElement
     emptyState: ReactElement
 }
@@ -24,9 +27,15 @@ interface MatchListProps {
 const SCROLL_ANCHORING = { disabled: true }
 
 /** Matches grouped by day and event, each group with its record. */
-export default function MatchList({ matches, showsNotes, header, emptyState }: MatchListProps) {
+export default function MatchList({ matches, filters, query, header, emptyState }: MatchListProps) {
     const items = useMemo(() => buildMatchListItems(matches), [matches])
     const pullToRefresh = usePullToRefresh()
+    const listRef = useRef<FlashListRef<MatchListItem>>(null)
+
+    useEffect(() => {
+        listRef.current?.scrollToOffset({ offset: 0, animated: false })
+    }, [filters, query])
+
     const renderItem = ({ item }: { item: MatchListItem }) =>
         item.type === 'header' ? (
             <SectionHeader
@@ -36,13 +45,14 @@ export default function MatchList({ matches, showsNotes, header, emptyState }: M
         ) : (
             <MatchRow
                 match={item.match}
-                showsNotes={showsNotes}
+                showsNotes={query !== ''}
                 isFirst={item.isFirst}
                 isLast={item.isLast}
             />
         )
     return (
         <FlashList
+            ref={listRef}
             data={items}
             keyExtractor={item => item.key}
             getItemType={item => item.type}
