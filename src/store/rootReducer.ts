@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit'
 
 import { accountSlice } from './account/accountSlice'
 import { catalogueSlice } from './catalogue/catalogueSlice'
+import { liveSessionSlice } from './launches/liveSessionSlice'
 import { settingsSlice } from './settings/settingsSlice'
 import { syncSlice } from './sync/syncSlice'
 import { userDataReducer } from './userData/userDataReducer'
@@ -10,6 +11,7 @@ import { userDataReducer } from './userData/userDataReducer'
 export const rootReducer = combineReducers({
     account: accountSlice.reducer,
     catalogue: catalogueSlice.reducer,
+    liveSession: liveSessionSlice.reducer,
     settings: settingsSlice.reducer,
     sync: syncSlice.reducer,
     userData: userDataReducer,

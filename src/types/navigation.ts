@@ -43,8 +43,8 @@ export type RootParamList = {
     MatchEditor: { matchId?: string; opponentId?: string; shouldResume?: boolean } | undefined
 
     // Launches
-    Sensor: undefined
-    ManualEntry: undefined
+    Sensor: { comboId?: string } | undefined
+    ManualEntry: { comboId?: string } | undefined
     SessionDetail: { sessionId: string }
 }
 

@@ -1,4 +1,4 @@
-const MIN_LAUNCH_COUNT_FOR_CONSISTENCY = 5
+export const MIN_LAUNCH_COUNT_FOR_CONSISTENCY = 5
 
 /** Sums from which every statistic follows. Totals of sessions add up without their launches. */
 export interface LaunchTotals {

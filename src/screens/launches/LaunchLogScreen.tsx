@@ -1,9 +1,115 @@
-import Screen from '@ripline/components/molecules/Screen'
+import { useState } from 'react'
 
-export default function LaunchLogScreen() {
+import Button from '@ripline/components/atoms/Button'
+import ButtonRow from '@ripline/components/atoms/ButtonRow'
+import EmptyState from '@ripline/components/molecules/EmptyState'
+import NoResultsState from '@ripline/components/molecules/NoResultsState'
+import Screen from '@ripline/components/molecules/Screen'
+import SkeletonRows from '@ripline/components/molecules/SkeletonRows'
+import LaunchLogFilters from '@ripline/components/organisms/launches/LaunchLogFilters'
+import LaunchLogList from '@ripline/components/organisms/launches/LaunchLogList'
+import MeanChangeBadge from '@ripline/components/organisms/launches/MeanChangeBadge'
+import TrendCard from '@ripline/components/organisms/launches/TrendCard'
+import UnsavedLaunchesBanner from '@ripline/components/organisms/launches/UnsavedLaunchesBanner'
+import OfflineBanner from '@ripline/components/organisms/OfflineBanner'
+import { getCalendarDate } from '@ripline/domain/dates'
+import { useAppSelector } from '@ripline/hooks/storeHooks'
+import {
+    selectLaunchReport,
+    selectSessionSummariesOfCombo,
+} from '@ripline/store/launches/launchSelectors'
+import { selectIsFirstSyncRunning } from '@ripline/store/sync/syncSelectors'
+import { selectRecordById } from '@ripline/store/userData/userDataSelectors'
+import type { HomeScreenProps } from '@ripline/types/navigation'
+
+const DEFAULT_DAY_COUNT = 30
+
+export default function LaunchLogScreen({ navigation, route }: HomeScreenProps<'LaunchLog'>) {
+    const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT)
+    const combo = useAppSelector(state => selectRecordById(state, 'combos', route.params?.comboId))
+    const comboId = combo?.id ?? null
+    const summaries = useAppSelector(state => selectSessionSummariesOfCombo(state, comboId))
+    const report = useAppSelector(state =>
+        selectLaunchReport(state, comboId, dayCount, getCalendarDate(Date.now())),
+    )
+    const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning)
+    const changeCombo = (id: string | null) => navigation.setParams({ comboId: id ?? undefined })
+
+    const renderHeader = () => {
+        if (summaries.length > 0) {
+            const changePercent = report.meanChangePercent
+            return (
+                <TrendCard
+                    statistics={report.statistics}
+                    points={report.trendPoints}
+                    best={{ label: 'Personal best', rpm: report.personalBestRpm }}
+                    emptyMessage={`No launches in the last ${dayCount} days`}
+                    badge={
+                        changePercent !== null && (
+                            <MeanChangeBadge changePercent={changePercent} dayCount={dayCount} />
+                        )
+                    }
+                />
+            )
+        }
+        if (isFirstSyncRunning) {
+            return <SkeletonRows label="Loading launches" />
+        }
+        return combo ? (
+            <NoResultsState
+                title="No launches with this combo"
+                message="Connect your sensor or enter a speed to start its trend."
+                onClear={() => changeCombo(null)}
+            />
+        ) : (
+            <EmptyState
+                title="No launches yet"
+                message="Connect your launcher sensor, or enter a speed by hand, to see your trend and personal best."
+            />
+        )
+    }
+
     return (
-        <Screen title="Launch Log" navigationButton="menu">
-            {null}
+        <Screen
+            title="Launch Log"
+            navigationButton="menu"
+            banner={
+                <>
+                    <OfflineBanner />
+                    <UnsavedLaunchesBanner />
+                </>
+            }
+            toolbar={
+                (combo || summaries.length > 0) && (
+                    <LaunchLogFilters
+                        combo={combo}
+                        dayCount={dayCount}
+                        onComboChange={changeCombo}
+                        onDayCountChange={setDayCount}
+                    />
+                )
+            }
+            footer={
+                <ButtonRow>
+                    <Button
+                        variant="secondary"
+                        label="Manual entry"
+                        onPress={() => navigation.navigate('ManualEntry', { comboId: combo?.id })}
+                    />
+                    <Button
+                        label="Connect sensor"
+                        icon="bluetooth"
+                        onPress={() => navigation.navigate('Sensor', { comboId: combo?.id })}
+                    />
+                </ButtonRow>
+            }
+        >
+            <LaunchLogList
+                header={renderHeader()}
+                techniques={report.techniques}
+                summaries={summaries}
+                onOpenSession={sessionId => navigation.navigate('SessionDetail', { sessionId })}
+            />
         </Screen>
     )
 }

@@ -1,10 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import {
-    addLaunchTotals,
-    type LaunchTotals,
-    sumLaunches,
-} from '@ripline/domain/launches/launchStatistics'
+import { buildLaunchReport } from '@ripline/domain/launches/launchReport'
+import { addLaunchTotals, sumLaunches } from '@ripline/domain/launches/launchStatistics'
+import type { SessionSummary } from '@ripline/domain/launches/sessionSummary'
+import { listTechniqueLabels } from '@ripline/domain/launches/techniques'
 import { memoizeByReference } from '@ripline/domain/memoizeByReference'
 import {
     compareLaunchesOldestFirst,
@@ -14,16 +13,10 @@ import { getGroup, type RecordGroup } from '@ripline/domain/records/recordTable'
 import type { RootState } from '@ripline/store/types'
 import {
     createSortedRecordsSelector,
+    selectRecordById,
     selectTables,
 } from '@ripline/store/userData/userDataSelectors'
-import type { Launch, LaunchSession, Local } from '@ripline/types/records'
-
-export interface SessionSummary {
-    session: Local<LaunchSession>
-    /** Without deleted launches, in no particular order. */
-    launches: readonly Local<Launch>[]
-    totals: LaunchTotals
-}
+import type { Launch, Local } from '@ripline/types/records'
 
 const summarizeGroup = memoizeByReference((group: RecordGroup<Local<Launch>>) => {
     const launches = group.filter(launch => launch.deletedAt === null)
@@ -60,4 +53,29 @@ export const selectSessionSummaries = createSelector(
 
 export const selectLaunchTotals = createSelector(selectSessionSummaries, summaries =>
     addLaunchTotals(summaries.map(summary => summary.totals)),
+)
+
+/** The most recently used first. */
+export const selectTechniqueLabels = createSelector(selectSessions, sessions =>
+    listTechniqueLabels(sessions),
+)
+
+/** Returns the combo of the newest session, unless it has none or that combo is deleted. */
+export const selectLastUsedComboId = (state: RootState) =>
+    selectRecordById(state, 'combos', selectSessions(state)[0]?.comboId)?.id ?? null
+
+/** Newest first. A `comboId` of null selects the sessions of all combos. */
+export const selectSessionSummariesOfCombo = createSelector(
+    [selectSessionSummaries, (_: RootState, comboId: string | null) => comboId],
+    (summaries, comboId) =>
+        summaries.filter(({ session }) => comboId === null || session.comboId === comboId),
+)
+
+export const selectLaunchReport = createSelector(
+    [
+        selectSessionSummariesOfCombo,
+        (_state: RootState, _comboId: string | null, dayCount: number) => dayCount,
+        (_state: RootState, _comboId: string | null, _dayCount: number, today: string) => today,
+    ],
+    buildLaunchReport,
 )

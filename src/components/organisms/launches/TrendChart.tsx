@@ -1,0 +1,152 @@
+import minBy from 'lodash/minBy'
+import { useState } from 'react'
+import { type GestureResponderEvent, View } from 'react-native'
+import { LineChart } from 'react-native-gifted-charts'
+
+import Text from '@ripline/components/atoms/Text'
+import { formatInteger } from '@ripline/domain/format'
+import type { TrendPoint } from '@ripline/domain/launches/launchTrend'
+import {
+    buildRpmAxis,
+    buildTimeLabels,
+    describeTrend,
+    describeTrendPoint,
+    getTimeFractions,
+} from '@ripline/domain/launches/trendAxes'
+import { createStylesHook, radii, spacing, typography, useTheme } from '@ripline/theme'
+
+interface TrendChartProps {
+    /** At least one, oldest first. */
+    points: readonly TrendPoint[]
+    meanRpm: number
+}
+
+const PLOT_HEIGHT = 128
+const AXIS_LABEL_WIDTH = 36
+/** Keeps the dots of the first and the last point inside the plot. */
+const PLOT_INSET = 6
+const MAX_DOTTED_POINT_COUNT = 16
+
+export default function TrendChart({ points, meanRpm }: TrendChartProps) {
+    const styles = useStyles()
+    const { colors } = useTheme()
+    const [plotWidth, setPlotWidth] = useState(0)
+    const [touchX, setTouchX] = useState<number | null>(null)
+
+    const { minRpm, maxRpm, labels } = buildRpmAxis(points.map(point => point.rpm))
+    const timeLabels = buildTimeLabels(points[0]?.time ?? 0, points.at(-1)?.time ?? 0)
+    const fractions = getTimeFractions(points)
+    const plottedPoints = points.map((point, index) => ({
+        point,
+        x: (fractions[index] ?? 0) * (plotWidth - 2 * PLOT_INSET),
+    }))
+    const touchedPoint =
+        touchX === null
+            ? undefined
+            : minBy(plottedPoints, ({ x }) => Math.abs(x + PLOT_INSET - touchX))?.point
+    const highlightedPoint = touchedPoint ?? points.at(-1)
+    const trackTouch = (event: GestureResponderEvent) => setTouchX(event.nativeEvent.locationX)
+    const endTouch = () => setTouchX(null)
+
+    return (
+        <View accessible role="img" aria-label={describeTrend(points, meanRpm)}>
+            <View style={styles.plot}>
+                {plotWidth > 0 && (
+                    <LineChart
+                        areaChart
+                        disableScroll
+                        data={plottedPoints.map(({ point, x }) => ({
+                            x,
+                            value: point.rpm - minRpm,
+                            hideDataPoint:
+                                point !== highlightedPoint &&
+                                points.length > MAX_DOTTED_POINT_COUNT,
+                            dataPointRadius: point === highlightedPoint ? 5 : 3,
+                            showVerticalLine: point === touchedPoint,
+                            verticalLineColor: colors.textMuted,
+                            verticalLineThickness: 1,
+                        }))}
+                        xScale={1}
+                        xOffset={0}
+                        width={plotWidth}
+                        height={PLOT_HEIGHT}
+                        initialSpacing={PLOT_INSET}
+                        endSpacing={0}
+                        maxValue={maxRpm - minRpm}
+                        noOfSections={labels.length - 1}
+                        yAxisLabelTexts={labels}
+                        yAxisLabelWidth={AXIS_LABEL_WIDTH}
+                        yAxisTextStyle={styles.axisLabel}
+                        yAxisThickness={0}
+                        xAxisColor={colors.outline}
+                        xAxisLabelsHeight={0}
+                        rulesType="solid"
+                        rulesColor={colors.outline}
+                        color={colors.accent}
+                        thickness={2.5}
+                        strokeLinecap="round"
+                        dataPointsColor={colors.accent}
+                        startFillColor={colors.accent}
+                        endFillColor={colors.accent}
+                        startOpacity={0.24}
+                        endOpacity={0.03}
+                        showReferenceLine1
+                        referenceLine1Position={meanRpm - minRpm}
+                        referenceLine1Config={{ color: colors.textMuted, thickness: 1, dashGap: 4 }}
+                    />
+                )}
+                {/* The library's own pointer keeps the touch, which stops the list from scrolling. */}
+                <View
+                    testID="trend-touch-area"
+                    style={styles.touchArea}
+                    onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
+                    onStartShouldSetResponder={() => true}
+                    onResponderGrant={trackTouch}
+                    onResponderMove={trackTouch}
+                    onResponderRelease={endTouch}
+                    onResponderTerminate={endTouch}
+                />
+            </View>
+            <View style={[styles.timeAxis, timeLabels.length === 1 && styles.centred]}>
+                {timeLabels.map(label => (
+                    <Text key={label} variant="caption">
+                        {label}
+                    </Text>
+                ))}
+            </View>
+            {touchedPoint && (
+                <View style={styles.readout}>
+                    <Text variant="number">{`${formatInteger(touchedPoint.rpm)} RPM`}</Text>
+                    <Text variant="secondary">{describeTrendPoint(touchedPoint)}</Text>
+                </View>
+            )}
+        </View>
+    )
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+    plot: { minHeight: PLOT_HEIGHT },
+    axisLabel: { ...typography.caption, color: colors.textMuted },
+    touchArea: { position: 'absolute', top: 0, right: 0, bottom: 0, left: AXIS_LABEL_WIDTH },
+    timeAxis: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        marginLeft: AXIS_LABEL_WIDTH,
+    },
+    centred: { justifyContent: 'center' },
+    // Above the plot, where the player's finger does not cover it.
+    readout: {
+        position: 'absolute',
+        bottom: '100%',
+        left: 0,
+        right: 0,
+        minHeight: 64,
+        alignItems: 'center',
+        justifyContent: 'center',
+        paddingHorizontal: spacing.sm,
+        borderRadius: radii.tile,
+        backgroundColor: colors.surfaceRaised,
+        pointerEvents: 'none',
+    },
+}))

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react'
+
+import { useAppDispatch } from '@ripline/hooks/storeHooks'
+import { useDependencies } from '@ripline/hooks/useDependencies'
+import { SensorController } from '@ripline/services/sensor/SensorController'
+import type { SensorState } from '@ripline/services/sensor/sensorState'
+import { recordReading, startLiveSession } from '@ripline/store/launches/liveSessionThunks'
+
+/** Searches for the sensor on mount, records its readings, and disconnects on unmount. */
+export function useSensorController(initialComboId: string | undefined) {
+    const dependencies = useDependencies()
+    const dispatch = useAppDispatch()
+    const [state, setState] = useState<SensorState>({ phase: 'checkingAccess' })
+    const [batteryPercent, setBatteryPercent] = useState<number | null>(null)
+    const [controller] = useState(
+        () =>
+            new SensorController(dependencies, {
+                onStateChange: setState,
+                onSessionStart: device => dispatch(startLiveSession(device, initialComboId)),
+                onReading: rpm => dispatch(recordReading(rpm)),
+                onBattery: setBatteryPercent,
+            }),
+    )
+
+    useEffect(() => {
+        controller.start()
+        return () => controller.stop()
+    }, [controller])
+
+    return { controller, state, batteryPercent }
+}

@@ -1,0 +1,104 @@
+import { v4 as createUuid } from 'uuid'
+
+import { isValidRpm } from '@ripline/domain/launches/rpm'
+import { getSetupKey, type SessionSetup } from '@ripline/domain/launches/sessionSetup'
+import type { AppThunk } from '@ripline/store/types'
+import { saveUserValues } from '@ripline/store/userData/userDataThunks'
+import type { SensorDevice } from '@ripline/types/sensor'
+
+import { selectLastUsedComboId, selectLaunchTotals } from './launchSelectors'
+import { type LaunchDraft, saveLaunch } from './launchThunks'
+import {
+    launchSaveFailed,
+    readingAccepted,
+    readingIgnored,
+    recordingStarted,
+    selectCurrentRecording,
+    selectLiveSession,
+    selectUnsavedLaunches,
+    sensorConnected,
+    unsavedLaunchesDequeued,
+} from './liveSessionSlice'
+
+/** The only step that reads the whole account, so a reading's cost does not depend on its size. */
+const startRecording =
+    ({ comboId, technique }: SessionSetup): AppThunk =>
+    (dispatch, getState) => {
+        const previousBestRpm = selectLaunchTotals(getState()).bestRpm
+        dispatch(recordingStarted({ sessionId: createUuid(), comboId, technique, previousBestRpm }))
+    }
+
+/** Prepares for readings and remembers the sensor. `comboId` defaults to the last one used. */
+export const startLiveSession =
+    ({ id, name }: SensorDevice, comboId?: string): AppThunk =>
+    (dispatch, getState) => {
+        dispatch(sensorConnected(id))
+        dispatch(
+            startRecording({
+                comboId: comboId ?? selectLastUsedComboId(getState()),
+                technique: '',
+            }),
+        )
+        // The only effect of a failure is that the next scan does not list this sensor first.
+        dispatch(saveUserValues({ lastSensor: { id, name } })).catch(console.warn)
+    }
+
+/** Sends later readings to a new session, unless the setup stays the same. */
+export const changeLiveSetup =
+    (changes: Partial<SessionSetup>): AppThunk =>
+    (dispatch, getState) => {
+        const recording = selectCurrentRecording(getState())
+        if (recording && getSetupKey({ ...recording, ...changes }) !== getSetupKey(recording)) {
+            dispatch(startRecording({ ...recording, ...changes }))
+        }
+    }
+
+const saveOrQueueLaunch =
+    (draft: LaunchDraft): AppThunk<Promise<void>> =>
+    async (dispatch, _, context) => {
+        const { account } = context
+        try {
+            await dispatch(saveLaunch(draft))
+            context.dependencies.haptics.triggerTick()
+        } catch (error) {
+            console.warn(`saving a launch of ${draft.rpm} rpm failed`, error)
+            // A draft must not reach the account that signs in next.
+            if (context.account === account) {
+                dispatch(launchSaveFailed(draft))
+            }
+        }
+    }
+
+/** Stores a valid reading as a launch and counts any other as ignored. It never rejects. */
+export const recordReading =
+    (rpm: number): AppThunk<Promise<void>> =>
+    async (dispatch, getState, { getCurrentTime }) => {
+        const recording = selectCurrentRecording(getState())
+        if (!recording || !isValidRpm(rpm)) {
+            dispatch(readingIgnored())
+            return
+        }
+        const { sensorId, lastReadingTime } = selectLiveSession(getState())
+        // Launches recovered after a dropped link arrive together; distinct times keep their order.
+        const time = Math.max(getCurrentTime(), lastReadingTime + 1)
+        dispatch(readingAccepted(time))
+        const { sessionId, comboId, technique } = recording
+        const recordedAt = new Date(time).toISOString()
+        await dispatch(
+            saveOrQueueLaunch({
+                sessionId,
+                comboId,
+                technique,
+                source: 'sensor',
+                sensorId,
+                rpm,
+                recordedAt,
+            }),
+        )
+    }
+
+export const retryUnsavedLaunches = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+    const drafts = selectUnsavedLaunches(getState())
+    dispatch(unsavedLaunchesDequeued())
+    await Promise.all(drafts.map(draft => dispatch(saveOrQueueLaunch(draft))))
+}
