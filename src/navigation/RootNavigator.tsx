@@ -5,7 +5,13 @@ import ResetRequestScreen from '@ripline/screens/auth/ResetRequestScreen'
 import SignInScreen from '@ripline/screens/auth/SignInScreen'
 import SignUpScreen from '@ripline/screens/auth/SignUpScreen'
 import WelcomeScreen from '@ripline/screens/auth/WelcomeScreen'
+import CompareScreen from '@ripline/screens/catalogue/CompareScreen'
+import PartDetailScreen from '@ripline/screens/catalogue/PartDetailScreen'
+import AddByProductScreen from '@ripline/screens/collection/AddByProductScreen'
+import AddFromCatalogueScreen from '@ripline/screens/collection/AddFromCatalogueScreen'
+import CustomPartScreen from '@ripline/screens/collection/CustomPartScreen'
 import OwnedPartScreen from '@ripline/screens/collection/OwnedPartScreen'
+import SeriesProgressScreen from '@ripline/screens/collection/SeriesProgressScreen'
 import ComboEditorScreen from '@ripline/screens/combos/ComboEditorScreen'
 import ManualEntryScreen from '@ripline/screens/launches/ManualEntryScreen'
 import SensorScreen from '@ripline/screens/launches/SensorScreen'
@@ -34,7 +40,13 @@ export default function RootNavigator({ isSignedIn }: RootNavigatorProps) {
                     <Stack.Screen name="DisplayName" component={DisplayNameScreen} />
                     <Stack.Screen name="RejectedRecords" component={RejectedRecordsScreen} />
 
+                    <Stack.Screen name="PartDetail" component={PartDetailScreen} />
+                    <Stack.Screen name="Compare" component={CompareScreen} />
                     <Stack.Screen name="OwnedPart" component={OwnedPartScreen} />
+                    <Stack.Screen name="AddFromCatalogue" component={AddFromCatalogueScreen} />
+                    <Stack.Screen name="AddByProduct" component={AddByProductScreen} />
+                    <Stack.Screen name="CustomPart" component={CustomPartScreen} />
+                    <Stack.Screen name="SeriesProgress" component={SeriesProgressScreen} />
 
                     <Stack.Screen name="ComboEditor" component={ComboEditorScreen} />
                     <Stack.Screen name="OpponentDetail" component={OpponentDetailScreen} />

@@ -2,6 +2,8 @@ import type { DrawerScreenProps } from '@react-navigation/drawer'
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackScreenProps } from '@react-navigation/native-stack'
 
+import type { CatalogueFilters } from '@ripline/domain/catalogue/catalogueFilters'
+
 export type HomeParamList = {
     Profile: undefined
 
@@ -32,7 +34,13 @@ export type RootParamList = {
     Home: NavigatorScreenParams<HomeParamList> | undefined
 
     // Catalogue and collection
+    PartDetail: { catalogPartId: string }
+    Compare: { catalogPartIds: string[] }
     OwnedPart: { ownedPartId: string }
+    AddFromCatalogue: { filters?: Partial<CatalogueFilters> } | undefined
+    AddByProduct: undefined
+    CustomPart: undefined
+    SeriesProgress: undefined
 
     // Combos and opponents
     ComboEditor: { comboId?: string } | undefined

@@ -4,7 +4,13 @@ import type { AppThunk, RootState } from '@ripline/store/types'
 import { saveRecords } from '@ripline/store/userData/userDataThunks'
 import type { OwnedPart } from '@ripline/types/records'
 
-import { selectOwnedParts } from './collectionSelectors'
+import { selectOwnedPartsByCatalogPartId } from './collectionSelectors'
+
+/** Returns how many more of a part its entry can hold. */
+export function selectAddableQuantity(state: RootState, catalogPartId: string): number {
+    const ownedPart = selectOwnedPartsByCatalogPartId(state, catalogPartId).at(0)
+    return LIMITS.OwnedPart.quantity.maximum - (ownedPart?.quantity ?? 0)
+}
 
 /** Adds `quantity` of a part, or raises the quantity of its entry. Call it once per part. */
 export function stageCatalogPart(
@@ -13,7 +19,7 @@ export function stageCatalogPart(
     catalogPartId: string,
     quantity: number,
 ): OwnedPart {
-    const ownedPart = selectOwnedParts(state).find(part => part.catalogPartId === catalogPartId)
+    const ownedPart = selectOwnedPartsByCatalogPartId(state, catalogPartId).at(0)
     const totalQuantity = Math.min(
         (ownedPart?.quantity ?? 0) + quantity,
         LIMITS.OwnedPart.quantity.maximum,

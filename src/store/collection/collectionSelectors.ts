@@ -1,9 +1,14 @@
 import { createSelector } from '@reduxjs/toolkit'
 
 import { buildCollectionPart } from '@ripline/domain/collection/collectionPart'
+import { calculateSeriesProgress } from '@ripline/domain/collection/seriesProgress'
 import { indexById } from '@ripline/domain/indexById'
 import { compareOldestFirst } from '@ripline/domain/records/recordOrder'
-import { selectCatalogPartsById } from '@ripline/store/catalogue/catalogueSelectors'
+import {
+    selectCatalogPartsById,
+    selectCatalogueSeries,
+} from '@ripline/store/catalogue/catalogueSelectors'
+import type { RootState } from '@ripline/store/types'
 import { createSortedRecordsSelector } from '@ripline/store/userData/userDataSelectors'
 
 export const selectOwnedParts = createSortedRecordsSelector('ownedParts', compareOldestFirst)
@@ -30,3 +35,14 @@ export const selectOwnedQuantities = createSelector(selectOwnedParts, ownedParts
     }
     return quantitiesByCatalogPartId as ReadonlyMap<string, number>
 })
+
+/** The entries of one catalogue part, oldest first. Additions go to the first. */
+export const selectOwnedPartsByCatalogPartId = createSelector(
+    [selectOwnedParts, (_: RootState, catalogPartId: string) => catalogPartId],
+    (ownedParts, catalogPartId) => ownedParts.filter(part => part.catalogPartId === catalogPartId),
+)
+
+export const selectSeriesProgress = createSelector(
+    [selectCatalogueSeries, selectOwnedQuantities],
+    calculateSeriesProgress,
+)
