@@ -57,6 +57,13 @@ export default function DrawerMenu({ state, navigation }: DrawerContentComponent
 
 const styles = StyleSheet.create({
     content: { flexGrow: 1, paddingHorizontal: spacing.md },
-    logo: { alignItems: 'flex-start', paddingVertical: spacing.xl, paddingHorizontal: spacing.md },
+    // It gives up its margins on a short screen, so that the footer needs no scrolling.
+    logo: {
+        flexGrow: 1,
+        maxHeight: 80,
+        alignItems: 'flex-start',
+        justifyContent: 'center',
+        padding: spacing.md,
+    },
     items: { flexGrow: 1 },
 })

@@ -19,12 +19,14 @@ const APPEARANCES: Record<SyncStatus, { icon: IconName; color: ColorName }> = {
     rejected: { icon: 'alert-circle-outline', color: 'error' },
 }
 
+export const formatPendingCount = (count: number) => `${formatCount(count, 'change')} waiting`
+
 /** Returns the sync status with its icon, its colour and a short label. */
 export function useSyncStatus() {
     const status = useAppSelector(selectSyncStatus)
     const pendingCount = useAppSelector(selectPendingCount)
     const rejectedCount = useAppSelector(selectRejectedCount)
-    const pendingLabel = `${formatCount(pendingCount, 'change')} waiting`
+    const pendingLabel = formatPendingCount(pendingCount)
     const labels: Record<SyncStatus, string> = {
         synced: 'Everything is synced',
         pending: pendingLabel,

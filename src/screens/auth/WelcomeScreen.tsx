@@ -16,7 +16,7 @@ import type { RootScreenProps } from '@ripline/types/navigation'
 const NOTICES = {
     expired: {
         tone: 'info',
-        message: 'Your sign-in has expired. Sign in again to sync; nothing is lost.',
+        message: 'Your sign-in has expired. Sign in again to keep syncing.',
     },
     accountDeleted: { tone: 'success', message: 'Your account and its data have been deleted.' },
 } as const

@@ -11,7 +11,7 @@ import MostUsedCombosSection from '@ripline/components/organisms/profile/MostUse
 import SyncStatusButton from '@ripline/components/organisms/sync/SyncStatusButton'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { usePullToRefresh } from '@ripline/hooks/usePullToRefresh'
-import { selectHasPlayerRecords } from '@ripline/store/profile/profileSelectors'
+import { selectHasPlayed, selectHasPlayerRecords } from '@ripline/store/profile/profileSelectors'
 import { selectIsFirstSyncBlocked, selectLastSyncedAt } from '@ripline/store/sync/syncSelectors'
 import type { HomeScreenProps } from '@ripline/types/navigation'
 
@@ -19,10 +19,18 @@ export default function ProfileScreen({ navigation }: HomeScreenProps<'Profile'>
     const hasSynced = useAppSelector(state => selectLastSyncedAt(state) !== null)
     const isFirstSyncBlocked = useAppSelector(selectIsFirstSyncBlocked)
     const hasRecords = useAppSelector(selectHasPlayerRecords)
+    const hasPlayed = useAppSelector(selectHasPlayed)
     // Before the first pull, a zero would be a guess about the account.
     const areFiguresKnown = hasSynced || hasRecords
     const isLoading = !areFiguresKnown && !isFirstSyncBlocked
     const openLaunchLog = () => navigation.navigate('LaunchLog', {})
+    const firstSteps = hasSynced && (
+        <FirstStepsSection
+            onAddParts={() => navigation.navigate('Catalogue')}
+            onBuildCombo={() => navigation.navigate('ComboEditor')}
+            onLogLaunch={openLaunchLog}
+        />
+    )
 
     return (
         <ScrollScreen
@@ -39,6 +47,7 @@ export default function ProfileScreen({ navigation }: HomeScreenProps<'Profile'>
             )}
             <ButtonRow>
                 <Button
+                    variant={isFirstSyncBlocked && !areFiguresKnown ? 'secondary' : 'primary'}
                     icon="sword-cross"
                     label="Log match"
                     onPress={() => navigation.navigate('MatchEditor')}
@@ -51,13 +60,7 @@ export default function ProfileScreen({ navigation }: HomeScreenProps<'Profile'>
                 />
             </ButtonRow>
             {isLoading && <SkeletonRows rowCount={5} label="Loading your launches and combos" />}
-            {hasSynced && (
-                <FirstStepsSection
-                    onAddParts={() => navigation.navigate('Catalogue')}
-                    onBuildCombo={() => navigation.navigate('ComboEditor')}
-                    onLogLaunch={openLaunchLog}
-                />
-            )}
+            {!hasPlayed && firstSteps}
             {areFiguresKnown && (
                 <LaunchSummarySection
                     onOpenLaunchLog={openLaunchLog}
@@ -67,6 +70,7 @@ export default function ProfileScreen({ navigation }: HomeScreenProps<'Profile'>
             <MostUsedCombosSection
                 onOpenCombo={comboId => navigation.navigate('ComboEditor', { comboId })}
             />
+            {hasPlayed && firstSteps}
         </ScrollScreen>
     )
 }

@@ -32,7 +32,8 @@ export const selectPersonalBestSessionId = createSelector(
         findLast(summaries, ({ totals }) => totals.bestRpm === bestRpm)?.session.id,
 )
 
+export const selectHasPlayed = (state: RootState) =>
+    selectMatches(state).length > 0 || selectLaunchTotals(state).count > 0
+
 export const selectHasPlayerRecords = (state: RootState) =>
-    (['ownedParts', 'combos', 'sessions', 'matches'] as const).some(
-        type => selectRecordCount(state, type) > 0,
-    )
+    selectHasPlayed(state) || selectRecordCount(state, 'ownedParts') > 0

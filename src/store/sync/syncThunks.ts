@@ -2,7 +2,7 @@ import { planResend } from '@ripline/services/sync/mergeRules'
 import { getAccount } from '@ripline/store/account/getAccount'
 import type { AppThunk } from '@ripline/store/types'
 
-import { selectSyncStatus, type SyncStatus } from './syncSelectors'
+import { selectSyncActivity, selectSyncStatus, type SyncStatus } from './syncSelectors'
 
 /** Syncs at once, ignoring the back-off. The outcome is in `selectSyncActivity`. */
 export const syncNow =
@@ -17,7 +17,10 @@ export const resendRejectedRecords =
         await dispatch(syncNow())
     }
 
-export const syncAndGetStatus = (): AppThunk<Promise<SyncStatus>> => async (dispatch, getState) => {
-    await dispatch(syncNow())
-    return selectSyncStatus(getState())
-}
+/** Returns the failure of the run if there is one, which the overall status can hide. */
+export const syncAndGetOutcome =
+    (): AppThunk<Promise<SyncStatus>> => async (dispatch, getState) => {
+        await dispatch(syncNow())
+        const activity = selectSyncActivity(getState())
+        return activity === 'idle' ? selectSyncStatus(getState()) : activity
+    }

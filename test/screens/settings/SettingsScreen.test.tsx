@@ -32,7 +32,7 @@ describe('display name', () => {
         await saveDisplayName('  Mika  B ')
 
         expect(screen.getByLabelText(/^Edit display name: Mika B,/)).toBeOnTheScreen()
-        expect(screen.getByText('1 change to upload')).toBeOnTheScreen()
+        expect(screen.getByText('Offline · 1 change waiting')).toBeOnTheScreen()
     })
 
     it('tells the player that the save failed and keeps the text when storage fails', async () => {

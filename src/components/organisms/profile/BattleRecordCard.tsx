@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import Card from '@ripline/components/atoms/Card'
@@ -18,14 +19,18 @@ interface BattleRecordCardProps {
     onPress: () => void
 }
 
+const NARROW_WINDOW_WIDTH = 360
 const RING_SIZE = 116
+const NARROW_RING_SIZE = 108
 const MAX_RING_SCALE = 1.3
 // Five result badges fit in this width. With less, the name moves under the ring.
-const MIN_DETAILS_WIDTH = 124
+const MIN_DETAILS_WIDTH = 136
 const MAX_TITLE_NAME_LENGTH = 14
 
 export default function BattleRecordCard({ onPress }: BattleRecordCardProps) {
-    const { fontScale } = useWindowDimensions()
+    const { width, fontScale } = useWindowDimensions()
+    const isNarrow = width < NARROW_WINDOW_WIDTH
+    const ringSize = isNarrow ? NARROW_RING_SIZE : RING_SIZE
     const displayName = useAppSelector(selectDisplayName)
     const matches = useAppSelector(selectMatches)
     const counts = useAppSelector(selectOverallResultCounts)
@@ -44,9 +49,13 @@ export default function BattleRecordCard({ onPress }: BattleRecordCardProps) {
         { letter: 'D', count: counts.drawCount, color: 'draw' },
     ] as const
     return (
-        <Card accessibilityLabel={summary} onPress={onPress} style={styles.card}>
+        <Card
+            accessibilityLabel={summary}
+            onPress={onPress}
+            style={[styles.card, !isNarrow && styles.wideCard]}
+        >
             <ProgressRing
-                size={RING_SIZE * Math.min(Math.max(fontScale, 1), MAX_RING_SCALE)}
+                size={ringSize * clamp(fontScale, 1, MAX_RING_SCALE)}
                 fraction={(winRate ?? 0) / 100}
                 accessibilityLabel={winRateLabel}
             >
@@ -81,7 +90,8 @@ export default function BattleRecordCard({ onPress }: BattleRecordCardProps) {
 }
 
 const styles = StyleSheet.create({
-    card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
+    card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+    wideCard: { columnGap: 20 },
     details: { flexGrow: 1, flexBasis: MIN_DETAILS_WIDTH },
     record: {
         flexDirection: 'row',

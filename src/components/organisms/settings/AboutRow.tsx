@@ -28,12 +28,14 @@ export default function AboutRow({ icon, topics, ...rowProps }: AboutRowProps) {
                 onPress={sheet.open}
             />
             <BottomSheet visible={sheet.isOpen} title={rowProps.title} onClose={sheet.close}>
-                {topics.map(({ heading, text }) => (
+                {topics.map(({ heading, paragraphs }) => (
                     <Card key={heading}>
                         <Text role="heading" variant="label">
                             {heading}
                         </Text>
-                        <Text>{text}</Text>
+                        {paragraphs.map(paragraph => (
+                            <Text key={paragraph}>{paragraph}</Text>
+                        ))}
                     </Card>
                 ))}
             </BottomSheet>

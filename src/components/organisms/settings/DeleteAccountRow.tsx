@@ -58,7 +58,7 @@ export default function DeleteAccountRow() {
                 onConfirm={confirmDeletion}
                 onCancel={dialog.close}
             >
-                {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
+                {errorMessage !== null && <Banner tone="warning" message={errorMessage} />}
             </ConfirmDialog>
         </>
     )

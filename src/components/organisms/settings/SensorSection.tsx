@@ -27,9 +27,7 @@ export default function SensorSection() {
                     leading={<IconTile icon="bluetooth" color={lastSensor ? 'info' : undefined} />}
                     title={lastSensor?.name ?? 'No sensor remembered'}
                     subtitle={
-                        lastSensor
-                            ? 'Remembered on this phone'
-                            : 'The next one you connect is kept here'
+                        lastSensor ? 'Remembered on this phone' : 'Connect one from Launch Log'
                     }
                     control={
                         lastSensor && (

@@ -44,7 +44,7 @@ export default function SignOutRow() {
                 }
                 message={
                     hasUnsyncedRecords
-                        ? 'What the server does not have stays on this phone only, until you sign in here again. Uninstalling Ripline would lose it.'
+                        ? 'Unsynced changes stay on this phone until you sign in here again. Uninstalling Ripline would lose them.'
                         : 'Your records are safe on the server and will be removed from this phone. You need a connection to sign in again.'
                 }
                 confirmLabel={hasUnsyncedRecords ? 'Sign out anyway' : 'Sign out'}

@@ -7,15 +7,14 @@ import ListRow from '@ripline/components/molecules/ListRow'
 import Section from '@ripline/components/molecules/Section'
 import { showErrorToast, showSuccessToast } from '@ripline/components/molecules/toast'
 import { formatDayAndTime } from '@ripline/domain/dates'
-import { formatCount } from '@ripline/domain/format'
 import { useAppDispatch, useAppSelector } from '@ripline/hooks/storeHooks'
-import { useSyncStatus } from '@ripline/hooks/sync/useSyncStatus'
+import { formatPendingCount, useSyncStatus } from '@ripline/hooks/sync/useSyncStatus'
 import {
     selectLastSyncedAt,
     selectPendingCount,
     selectSyncActivity,
 } from '@ripline/store/sync/syncSelectors'
-import { syncAndGetStatus } from '@ripline/store/sync/syncThunks'
+import { syncAndGetOutcome } from '@ripline/store/sync/syncThunks'
 import { spacing } from '@ripline/theme'
 
 interface SyncSectionProps {
@@ -29,14 +28,15 @@ export default function SyncSection({ onOpenRejected }: SyncSectionProps) {
     const pendingCount = useAppSelector(selectPendingCount)
     const isRunning = useAppSelector(selectSyncActivity) === 'running'
     const hasRejections = status === 'rejected'
+    const isCountInLabel = status === 'pending' || status === 'offline'
 
     const runSync = async () => {
-        const finalStatus = await dispatch(syncAndGetStatus())
-        if (finalStatus === 'synced') {
+        const outcome = await dispatch(syncAndGetOutcome())
+        if (outcome === 'synced') {
             showSuccessToast('Up to date')
-        } else if (finalStatus === 'offline' || finalStatus === 'serverFailed') {
-            showErrorToast('No connection. Your changes are saved on this phone.')
-        } else if (finalStatus === 'storageFailed') {
+        } else if (outcome === 'serverFailed') {
+            showErrorToast('Could not reach the server. Your changes are saved on this phone.')
+        } else if (outcome === 'storageFailed') {
             showErrorToast('Could not sync. Check that this phone has free space.')
         }
     }
@@ -45,7 +45,7 @@ export default function SyncSection({ onOpenRejected }: SyncSectionProps) {
         <Section
             title="Sync"
             detail={
-                pendingCount > 0 ? `${formatCount(pendingCount, 'change')} to upload` : undefined
+                pendingCount > 0 && !isCountInLabel ? formatPendingCount(pendingCount) : undefined
             }
         >
             <Card padded={false}>
