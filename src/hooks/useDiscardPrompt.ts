@@ -1,4 +1,10 @@
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native'
+import {
+    type NavigationAction,
+    StackActions,
+    useNavigation,
+    usePreventRemove,
+    useRoute,
+} from '@react-navigation/native'
 import { useCallback, useRef, useState } from 'react'
 
 import type { ConfirmDialogProps } from '@ripline/components/molecules/ConfirmDialog'
@@ -22,6 +28,7 @@ export const DISCARD_DIALOG_TEXT = {
 /** Asks before any navigation removes the screen while `hasUnsavedChanges` is true. */
 export function useDiscardPrompt(hasUnsavedChanges: boolean): DiscardPrompt {
     const navigation = useNavigation()
+    const route = useRoute()
     const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null)
     // A ref, because a save navigates before the form has rendered as clean.
     const isRemovalAllowedRef = useRef(false)
@@ -30,6 +37,10 @@ export function useDiscardPrompt(hasUnsavedChanges: boolean): DiscardPrompt {
         if (isRemovalAllowedRef.current) {
             navigation.dispatch(data.action)
         } else {
+            if (!navigation.isFocused()) {
+                // The screen that covers the form asked for the removal; the prompt needs the form.
+                navigation.dispatch(StackActions.popTo(route.name, route.params))
+            }
             setBlockedAction(data.action)
         }
     })

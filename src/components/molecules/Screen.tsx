@@ -28,6 +28,9 @@ export const listContentStyles = StyleSheet.create({
     },
 })
 
+/** The `maintainVisibleContentPosition` of a FlashList whose rows a search or a sort replaces. */
+export const NO_SCROLL_ANCHORING = { disabled: true }
+
 /** The frame of a screen whose content scrolls itself, such as a FlashList. */
 export default function Screen({
     banner,

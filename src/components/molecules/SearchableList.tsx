@@ -7,7 +7,7 @@ import { spacing } from '@ripline/theme'
 
 import EmptyState from './EmptyState'
 import ListRow from './ListRow'
-import { listContentStyles } from './Screen'
+import { listContentStyles, NO_SCROLL_ANCHORING } from './Screen'
 import SearchBar from './SearchBar'
 
 export interface SearchableListProps<Item> {
@@ -28,9 +28,6 @@ export interface SearchableListProps<Item> {
     /** Content above the rows, which scrolls with them. */
     header?: ReactNode
 }
-
-// Search results are replaced as a whole, so no row may anchor the scroll position.
-const SCROLL_ANCHORING = { disabled: true }
 
 export default function SearchableList<Item>({
     searchPlaceholder,
@@ -99,7 +96,7 @@ export default function SearchableList<Item>({
                 }
                 ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
                 ListEmptyComponent={createLabel === null ? emptyState : null}
-                maintainVisibleContentPosition={SCROLL_ANCHORING}
+                maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={listContentStyles.default}
             />

@@ -18,6 +18,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLengt
     characterLimit?: number
     /** Static text after the value, such as "g" or "RPM". */
     unit?: string
+    /** Gives a multiline field the room of a screen's only field. */
+    tall?: boolean
     trailing?: ReactNode
     style?: StyleProp<ViewStyle>
 }
@@ -37,6 +39,7 @@ export default function TextField({
     hint,
     characterLimit,
     unit,
+    tall = false,
     trailing,
     style,
     secureTextEntry = false,
@@ -75,6 +78,7 @@ export default function TextField({
                         styles.input,
                         inputProps.value === '' && styles.emptyInput,
                         inputProps.multiline && styles.multilineInput,
+                        tall && styles.tallInput,
                     ]}
                     {...inputProps}
                 />
@@ -119,5 +123,6 @@ const useStyles = createStylesHook(({ colors }) => ({
         fontFamily: fonts.regular,
         textAlignVertical: 'top',
     },
+    tallInput: { minHeight: 220 },
     unit: { paddingRight: FIELD_PADDING },
 }))
