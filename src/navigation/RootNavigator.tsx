@@ -13,11 +13,14 @@ import CustomPartScreen from '@ripline/screens/collection/CustomPartScreen'
 import OwnedPartScreen from '@ripline/screens/collection/OwnedPartScreen'
 import SeriesProgressScreen from '@ripline/screens/collection/SeriesProgressScreen'
 import ComboEditorScreen from '@ripline/screens/combos/ComboEditorScreen'
+import ComboRecordScreen from '@ripline/screens/combos/ComboRecordScreen'
 import ManualEntryScreen from '@ripline/screens/launches/ManualEntryScreen'
 import SensorScreen from '@ripline/screens/launches/SensorScreen'
 import SessionDetailScreen from '@ripline/screens/launches/SessionDetailScreen'
 import MatchEditorScreen from '@ripline/screens/matches/MatchEditorScreen'
+import OpponentAnalysisScreen from '@ripline/screens/opponents/OpponentAnalysisScreen'
 import OpponentDetailScreen from '@ripline/screens/opponents/OpponentDetailScreen'
+import OpponentMergeScreen from '@ripline/screens/opponents/OpponentMergeScreen'
 import DisplayNameScreen from '@ripline/screens/settings/DisplayNameScreen'
 import RejectedRecordsScreen from '@ripline/screens/settings/RejectedRecordsScreen'
 import type { RootParamList } from '@ripline/types/navigation'
@@ -49,7 +52,10 @@ export default function RootNavigator({ isSignedIn }: RootNavigatorProps) {
                     <Stack.Screen name="SeriesProgress" component={SeriesProgressScreen} />
 
                     <Stack.Screen name="ComboEditor" component={ComboEditorScreen} />
+                    <Stack.Screen name="ComboRecord" component={ComboRecordScreen} />
                     <Stack.Screen name="OpponentDetail" component={OpponentDetailScreen} />
+                    <Stack.Screen name="OpponentAnalysis" component={OpponentAnalysisScreen} />
+                    <Stack.Screen name="OpponentMerge" component={OpponentMergeScreen} />
 
                     <Stack.Screen name="MatchEditor" component={MatchEditorScreen} />
 

@@ -43,8 +43,13 @@ export type RootParamList = {
     SeriesProgress: undefined
 
     // Combos and opponents
-    ComboEditor: { comboId?: string } | undefined
+    /** With `copiedComboId`, a new combo starts from that combo's parts and notes. */
+    ComboEditor: { comboId?: string; copiedComboId?: string } | undefined
+    ComboRecord: { comboId: string }
     OpponentDetail: { opponentId: string }
+    OpponentAnalysis: { opponentId: string }
+    /** `targetId` is the opponent whose name is kept unless the player picks the other. */
+    OpponentMerge: { sourceId: string; targetId: string }
 
     // Matches
     /** With `shouldResume`, the unfinished match opens without a question. */

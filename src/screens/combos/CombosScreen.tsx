@@ -1,9 +1,44 @@
-import Screen from '@ripline/components/molecules/Screen'
+import { useCallback } from 'react'
 
-export default function CombosScreen() {
+import EmptyState from '@ripline/components/molecules/EmptyState'
+import ComboCard from '@ripline/components/organisms/combos/ComboCard'
+import SearchListScreen from '@ripline/components/organisms/SearchListScreen'
+import { sortCombos } from '@ripline/domain/combos/comboOrder'
+import { searchCombos } from '@ripline/domain/combos/comboSearch'
+import { useAppSelector } from '@ripline/hooks/storeHooks'
+import { selectComboSummaries } from '@ripline/store/combos/comboSelectors'
+import type { HomeScreenProps } from '@ripline/types/navigation'
+
+const SORT_OPTIONS = [
+    { value: 'newest', label: 'Newest', description: 'The last built first' },
+    { value: 'best', label: 'Best', description: 'Win rate, trusted more over more matches' },
+    { value: 'mostUsed', label: 'Most used', description: 'Matches plus launches' },
+] as const
+
+export default function CombosScreen({ navigation }: HomeScreenProps<'Combos'>) {
+    const summaries = useAppSelector(selectComboSummaries)
+    const openCombo = useCallback(
+        (comboId: string) => navigation.navigate('ComboEditor', { comboId }),
+        [navigation],
+    )
+    const addAction = { label: 'New combo', onPress: () => navigation.navigate('ComboEditor') }
     return (
-        <Screen title="Combos" navigationButton="menu">
-            {null}
-        </Screen>
+        <SearchListScreen
+            title="Combos"
+            items={summaries}
+            searchPlaceholder="Search by combo or part"
+            searchItems={searchCombos}
+            sortOptions={SORT_OPTIONS}
+            sortItems={sortCombos}
+            renderRow={summary => <ComboCard summary={summary} onPress={openCombo} />}
+            addAction={addAction}
+            emptyState={
+                <EmptyState
+                    title="No combos yet"
+                    message="Put your parts together, and find out which build wins most."
+                    action={{ ...addAction, icon: 'plus' }}
+                />
+            }
+        />
     )
 }

@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list'
+
+import Card from '@ripline/components/atoms/Card'
+import Text from '@ripline/components/atoms/Text'
+import DeletedRecordScreen from '@ripline/components/molecules/DeletedRecordScreen'
+import Screen, { listContentStyles } from '@ripline/components/molecules/Screen'
+import MatchupRow from '@ripline/components/organisms/analysis/MatchupRow'
+import ComboRecordHeader from '@ripline/components/organisms/combos/ComboRecordHeader'
+import { useAppSelector } from '@ripline/hooks/storeHooks'
+import { selectComboAnalysis } from '@ripline/store/analysis/analysisSelectors'
+import { selectComboSummariesById } from '@ripline/store/combos/comboSelectors'
+import type { RootScreenProps } from '@ripline/types/navigation'
+
+export default function ComboRecordScreen({ route }: RootScreenProps<'ComboRecord'>) {
+    const { comboId } = route.params
+    const summary = useAppSelector(selectComboSummariesById).get(comboId)
+    const analysis = useAppSelector(state => selectComboAnalysis(state, comboId))
+    if (!summary) {
+        return (
+            <DeletedRecordScreen
+                title="Deleted combo"
+                message="Its matches and launches are kept."
+            />
+        )
+    }
+    return (
+        <Screen title="Combo record" navigationButton="back">
+            <FlashList
+                data={analysis.matchups}
+                keyExtractor={matchup => matchup.key}
+                renderItem={({ item, index }) => (
+                    <MatchupRow
+                        matchup={item}
+                        totalMatchCount={analysis.appearanceCount}
+                        isFirst={index === 0}
+                        isLast={index === analysis.matchups.length - 1}
+                    />
+                )}
+                ListHeaderComponent={<ComboRecordHeader summary={summary} analysis={analysis} />}
+                ListEmptyComponent={
+                    <Card>
+                        <Text color="textMuted">
+                            Note the opponent's combo when you log a match, and the blades that this
+                            combo meets appear here.
+                        </Text>
+                    </Card>
+                }
+                contentContainerStyle={listContentStyles.default}
+            />
+        </Screen>
+    )
+}
