@@ -1,9 +1,154 @@
-import Screen from '@ripline/components/molecules/Screen'
+import IconButton from '@ripline/components/atoms/IconButton'
+import Button from '@ripline/components/atoms/Button'
+import Banner from '@ripline/components/molecules/Banner'
+import ConfirmDialog from '@ripline/components/molecules/ConfirmDialog'
+import FormTextField from '@ripline/components/molecules/FormTextField'
+import RejectionBanner from '@ripline/components/molecules/RejectionBanner'
+import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
+import { showSuccessToast } from '@ripline/components/molecules/toast'
+import ComboNameField from '@ripline/components/organisms/combos/ComboNameField'
+import ComboRecordSection from '@ripline/components/organisms/combos/ComboRecordSection'
+import ComboSlots from '@ripline/components/organisms/combos/ComboSlots'
+import { type ComboFormValues, validateComboNotes } from '@ripline/domain/combos/comboForm'
+import { LIMITS } from '@ripline/domain/limits.generated'
+import { cleanSingleLineText } from '@ripline/domain/text'
+import { useComboForm } from '@ripline/hooks/combos/useComboForm'
+import { useAppSelector } from '@ripline/hooks/storeHooks'
+import { useDiscardPrompt } from '@ripline/hooks/useDiscardPrompt'
+import { useDisclosure } from '@ripline/hooks/useDisclosure'
+import { useSave } from '@ripline/hooks/useSave'
+import { useSingleSubmit } from '@ripline/hooks/useSingleSubmit'
+import { selectComboAnalysis } from '@ripline/store/analysis/analysisSelectors'
+import { selectComboSummariesById } from '@ripline/store/combos/comboSelectors'
+import { deleteCombo, saveCombo } from '@ripline/store/combos/comboThunks'
+import type { AppThunk } from '@ripline/store/types'
+import type { RootScreenProps } from '@ripline/types/navigation'
 
-export default function ComboEditorScreen() {
+export default function ComboEditorScreen({ navigation, route }: RootScreenProps<'ComboEditor'>) {
+    const { comboId, copiedComboId } = route.params ?? {}
+    const summariesById = useAppSelector(selectComboSummariesById)
+    const summary = summariesById.get(comboId ?? '')
+    const analysis = useAppSelector(state => summary && selectComboAnalysis(state, summary.id))
+    const { form, parts, partsError, hasChangedParts, suggestedName, setName, setSlot, getValues } =
+        useComboForm(summary ?? summariesById.get(copiedComboId ?? ''), copiedComboId !== undefined)
+    const { discardDialogProps, allowRemoval } = useDiscardPrompt(form.formState.isDirty)
+    const historyDialog = useDisclosure()
+    const deleteDialog = useDisclosure()
+    const save = useSave()
+
+    const saveAndClose = useSingleSubmit(
+        async (thunk: AppThunk<Promise<unknown>>, message: string) => {
+            const { isSaved } = await save(thunk)
+            historyDialog.close()
+            deleteDialog.close()
+            if (isSaved) {
+                allowRemoval()
+                navigation.goBack()
+                showSuccessToast(message)
+            }
+        },
+    )
+    const saveChanges = () => saveAndClose(saveCombo(getValues(), comboId), 'Combo saved')
+
+    const hasHistory = Boolean(analysis?.appearanceCount || summary?.launchTotals.count)
+    const submit = form.handleSubmit(
+        hasHistory && hasChangedParts ? historyDialog.open : saveChanges,
+    )
+
+    /** The new combo takes the suggested name unless the player has given it one of its own. */
+    const getNewComboValues = (): ComboFormValues => {
+        const values = getValues()
+        const name = cleanSingleLineText(values.name)
+        return { ...values, name: name === summary?.combo.name ? suggestedName : name }
+    }
+
     return (
-        <Screen title="Combo" navigationButton="back">
-            {null}
-        </Screen>
+        <ScrollScreen
+            title={comboId ? 'Edit combo' : 'New combo'}
+            navigationButton="back"
+            actions={
+                summary && (
+                    <>
+                        <IconButton
+                            icon="content-copy"
+                            size={22}
+                            label="Duplicate combo"
+                            onPress={() =>
+                                navigation.replace('ComboEditor', { copiedComboId: summary.id })
+                            }
+                        />
+                        <IconButton
+                            icon="trash-can-outline"
+                            label="Delete combo"
+                            onPress={deleteDialog.open}
+                        />
+                    </>
+                )
+            }
+            footer={
+                <>
+                    {partsError && <Banner tone="error" message={partsError} />}
+                    <Button label="Save combo" onPress={submit} />
+                </>
+            }
+        >
+            {comboId && !summary && (
+                <Banner tone="warning" message="This combo was deleted. Saving restores it." />
+            )}
+            <RejectionBanner record={summary?.combo} />
+            {summary?.isIncomplete && (
+                <Banner
+                    tone="warning"
+                    message="Incomplete: a part has left your collection. Check the parts and save."
+                />
+            )}
+            <ComboNameField
+                control={form.control}
+                suggestedName={suggestedName}
+                hasChangedParts={hasChangedParts}
+                onAcceptSuggestion={setName}
+                onSubmitEditing={() => form.setFocus('notes')}
+            />
+            <ComboSlots parts={parts} onChange={setSlot} />
+            <FormTextField
+                control={form.control}
+                name="notes"
+                rules={{ validate: validateComboNotes }}
+                label="Notes"
+                placeholder="How to launch it, and what it beats"
+                characterLimit={LIMITS.Combo.notes.maxLength}
+                multiline
+            />
+            {summary && analysis && (
+                <>
+                    <ComboRecordSection summary={summary} analysis={analysis} />
+                    <ConfirmDialog
+                        visible={historyDialog.isOpen}
+                        title="Different parts"
+                        message={`“${
+                            summary.combo.name
+                        }” earned its record with its old parts. Save this build as “${
+                            getNewComboValues().name
+                        }” to keep the two records apart.`}
+                        confirmLabel="Save as new combo"
+                        alternative={{ label: 'Change this combo', onPress: saveChanges }}
+                        onConfirm={() =>
+                            saveAndClose(saveCombo(getNewComboValues()), 'Saved as a new combo')
+                        }
+                        onCancel={historyDialog.close}
+                    />
+                    <ConfirmDialog
+                        visible={deleteDialog.isOpen}
+                        destructive
+                        title="Delete this combo?"
+                        message={`The matches and launches of “${summary.combo.name}” are kept, shown as “Deleted combo”. Its parts stay in your collection.`}
+                        confirmLabel="Delete"
+                        onConfirm={() => saveAndClose(deleteCombo(summary.combo), 'Combo deleted')}
+                        onCancel={deleteDialog.close}
+                    />
+                </>
+            )}
+            <ConfirmDialog {...discardDialogProps} />
+        </ScrollScreen>
     )
 }
