@@ -68,7 +68,7 @@ export default function ProfileScreen({ navigation }: HomeScreenProps<'Profile'>
                 />
             )}
             <MostUsedCombosSection
-                onOpenCombo={comboId => navigation.navigate('ComboEditor', { comboId })}
+                onOpenCombo={comboId => navigation.navigate('ComboRecord', { comboId })}
             />
             {hasPlayed && firstSteps}
         </ScrollScreen>

@@ -1,12 +1,11 @@
 import { useForm } from 'react-hook-form'
 
 import Button from '@ripline/components/atoms/Button'
-import Banner from '@ripline/components/molecules/Banner'
 import ConfirmDialog from '@ripline/components/molecules/ConfirmDialog'
 import FormTextField from '@ripline/components/molecules/FormTextField'
+import RejectionBanner from '@ripline/components/molecules/RejectionBanner'
 import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
 import { DISPLAY_NAME_FIELD_PROPS } from '@ripline/components/organisms/auth/fieldProps'
-import { getRejectionReason } from '@ripline/domain/records/rejectionReason'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { useDiscardPrompt } from '@ripline/hooks/useDiscardPrompt'
 import { useSave } from '@ripline/hooks/useSave'
@@ -38,9 +37,7 @@ export default function DisplayNameScreen({ navigation }: RootScreenProps<'Displ
             navigationButton="back"
             footer={<Button label="Save" onPress={() => submitForm()} />}
         >
-            {profile?.rejection && (
-                <Banner tone="error" message={getRejectionReason(profile.rejection.field)} />
-            )}
+            <RejectionBanner record={profile} />
             <FormTextField
                 {...DISPLAY_NAME_FIELD_PROPS}
                 control={control}

@@ -2,7 +2,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 
 import { saveDisplayName } from '@ripline/store/profile/profileThunks'
 import { selectProfile } from '@ripline/store/userData/userDataSelectors'
+import { saveRecords } from '@ripline/store/userData/userDataThunks'
 
+import {
+    comboFactory,
+    launchFactory,
+    matchFactory,
+    opponentFactory,
+    ownedPartFactory,
+    sessionFactory,
+} from '../../factories/records'
 import { createSignedInPhone } from '../../support/phones'
 import { advanceTime, press, renderApp } from '../../support/renderApp'
 
@@ -66,4 +75,39 @@ it('sends a record again without changing it', async () => {
     const [firstPush, secondPush] = phone.apiClient.pushedRecordSets
     expect(secondPush).toEqual(firstPush)
     expect(screen.getByText('Everything is synced')).toBeOnTheScreen()
+})
+
+describe('editors', () => {
+    const session = sessionFactory.build()
+    const records = {
+        ownedParts: ownedPartFactory.build({ customName: 'Proto Blade', notes: 'Chipped' }),
+        combos: comboFactory.build({ name: 'Phoenix Rush' }),
+        opponents: opponentFactory.build({ name: 'Jordan' }),
+        matches: matchFactory.build(),
+        sessions: session,
+        launches: launchFactory.build({ sessionId: session.id, rpm: 9000 }),
+    }
+
+    it.each([
+        ['ownedParts', /Proto Blade/, 'Delete from collection'],
+        ['combos', /Phoenix Rush/, 'Delete combo'],
+        ['opponents', /Jordan/, 'Log match against Jordan'],
+        ['matches', /Deleted opponent/, 'Delete match'],
+        ['sessions', /Launch session/, 'Delete session'],
+        ['launches', /9,000 RPM/, 'Delete session'],
+    ] as const)('opens the editor of rejected %s', async (type, rowName, expectedButtonName) => {
+        const phone = await createSignedInPhone()
+        await phone.storeRecords({ sessions: [session], launches: [records.launches] })
+        await renderApp(phone)
+        phone.apiClient.findRejection = () => ({ field: 'notes', message: 'is invalid' })
+        await act(() =>
+            phone.dispatch(saveRecords(transaction => transaction.update(type, records[type]))),
+        )
+        await act(() => phone.sync())
+        await press('Review')
+
+        await press(rowName)
+
+        expect(screen.getByRole('button', { name: expectedButtonName })).toBeOnTheScreen()
+    })
 })
