@@ -17,10 +17,13 @@ export function truncateCodePoints(text: string, maxLength: number): string {
     return Array.from(text).slice(0, maxLength).join('')
 }
 
-/** Prepares typed notes for storage: trimmed, without control characters except line breaks. */
+/**
+ * Prepares typed notes for storage: trimmed, without control characters except line breaks and
+ * tabs, and without the half of a surrogate pair that a cut through an emoji leaves.
+ */
 export function cleanMultilineText(text: string): string {
     // eslint-disable-next-line no-control-regex
-    return text.replace(/[\u0000-\u0008\u000b-\u001f\u007f]/g, '').trim()
+    return text.replace(/[\u0000-\u0008\u000b-\u001f\u007f-\u009f\ud800-\udfff]/gu, '').trim()
 }
 
 /** Prepares a typed name or label for storage: trimmed, with single spaces. */

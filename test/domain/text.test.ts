@@ -40,3 +40,7 @@ it.each([
 it('requires every word of a query', () => {
     expect(createSearchMatcher('dran dagger')(getSearchKey('Dran Sword'))).toBe(false)
 })
+
+it('drops half an emoji, which the server refuses, and keeps a whole one', () => {
+    expect(cleanSingleLineText('Kai 🌀\ud83c')).toBe('Kai 🌀')
+})
