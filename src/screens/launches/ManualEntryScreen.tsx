@@ -43,7 +43,7 @@ export default function ManualEntryScreen({ navigation, route }: RootScreenProps
     const comboId = useWatch({ control, name: 'comboId' })
     const { discardDialogProps, allowRemoval } = useDiscardPrompt(formState.isDirty)
 
-    const saveEntry = useSingleSubmit(async (values: ManualEntryValues, shouldClose: boolean) => {
+    const saveEntry = async (values: ManualEntryValues, shouldClose: boolean) => {
         if (!(await saveManualLaunch(values))) {
             return
         }
@@ -54,7 +54,11 @@ export default function ManualEntryScreen({ navigation, route }: RootScreenProps
             setFocus('rpmText')
             reset({ ...values, rpmText: '' }, { keepFieldsRef: true })
         }
-    })
+    }
+    // The lock covers validation: a second tap would otherwise flag the emptied speed field.
+    const submit = useSingleSubmit((shouldClose: boolean) =>
+        handleSubmit(values => saveEntry(values, shouldClose))(),
+    )
 
     return (
         <ScrollScreen
@@ -65,12 +69,9 @@ export default function ManualEntryScreen({ navigation, route }: RootScreenProps
                     <Button
                         variant="secondary"
                         label="Save and add another"
-                        onPress={handleSubmit(values => saveEntry(values, false))}
+                        onPress={() => submit(false)}
                     />
-                    <Button
-                        label="Save launch"
-                        onPress={handleSubmit(values => saveEntry(values, true))}
-                    />
+                    <Button label="Save launch" onPress={() => submit(true)} />
                 </ButtonRow>
             }
         >
