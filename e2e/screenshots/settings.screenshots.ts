@@ -1,12 +1,16 @@
 import { getField, pressButton } from '../accountForms'
 import { expect, test } from '../fixtures'
 import { openFromMenu } from '../navigation'
+import { connectSensor } from '../sensor'
 
 test('sections and sheets', async ({ account, phone, page, capture }) => {
     await account.seedDemoSeason()
     await phone.launch(account)
+    await pressButton(page, 'Connect sensor')
+    await connectSensor(page)
+    await phone.launch()
     await openFromMenu(page, 'Settings')
-    await expect(page.getByText('Last sync: Today')).toBeVisible()
+    await expect(page.getByRole('button', { name: 'Forget' })).toBeVisible()
     await capture('top')
 
     await page.getByText('unofficial, fan-made').scrollIntoViewIfNeeded()
@@ -20,6 +24,11 @@ test('sections and sheets', async ({ account, phone, page, capture }) => {
     await pressButton(page, /^Credits/)
     await expect(page.getByText('Trademarks')).toBeAttached()
     await capture('credits')
+    await pressButton(page, 'Close Credits and licences')
+
+    await pressButton(page, 'Sign out')
+    await expect(page.getByText('Sign out?')).toBeVisible()
+    await capture('sign-out')
 })
 
 test('unsynced changes', async ({ account, phone, page, capture }) => {
