@@ -10,9 +10,11 @@ interface BadgeProps {
     /** `primary` is a solid fill; every other colour is text on its own tint. */
     color?: ColorName
     icon?: IconName
+    /** For a screen that is read from a distance. */
+    large?: boolean
 }
 
-export default function Badge({ label, color = 'textMuted', icon }: BadgeProps) {
+export default function Badge({ label, color = 'textMuted', icon, large = false }: BadgeProps) {
     const { colors } = useTheme()
     const isSolid = color === 'primary'
     const labelColor = isSolid ? 'onPrimary' : color
@@ -20,11 +22,12 @@ export default function Badge({ label, color = 'textMuted', icon }: BadgeProps) 
         <View
             style={[
                 styles.badge,
+                large && styles.large,
                 { backgroundColor: isSolid ? colors.primary : getTint(colors[color]) },
             ]}
         >
-            {icon && <Icon name={icon} size={13} color={labelColor} />}
-            <Text variant="badge" color={labelColor} style={styles.label}>
+            {icon && <Icon name={icon} size={large ? 17 : 13} color={labelColor} />}
+            <Text variant={large ? 'rowTitle' : 'badge'} color={labelColor} style={styles.label}>
                 {label}
             </Text>
         </View>
@@ -41,5 +44,6 @@ const styles = StyleSheet.create({
         paddingVertical: 2,
         borderRadius: radii.badge,
     },
+    large: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.pill },
     label: { flexShrink: 1 },
 })

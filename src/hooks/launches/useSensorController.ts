@@ -1,10 +1,14 @@
-import { useEffect, useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 
 import { useAppDispatch } from '@ripline/hooks/storeHooks'
 import { useDependencies } from '@ripline/hooks/useDependencies'
 import { SensorController } from '@ripline/services/sensor/SensorController'
 import type { SensorState } from '@ripline/services/sensor/sensorState'
-import { recordReading, startLiveSession } from '@ripline/store/launches/liveSessionThunks'
+import {
+    recordReading,
+    restartLiveSession,
+    startLiveSession,
+} from '@ripline/store/launches/liveSessionThunks'
 
 /** Searches for the sensor on mount, records its readings, and disconnects on unmount. */
 export function useSensorController(initialComboId: string | undefined) {
@@ -12,11 +16,19 @@ export function useSensorController(initialComboId: string | undefined) {
     const dispatch = useAppDispatch()
     const [state, setState] = useState<SensorState>({ phase: 'checkingAccess' })
     const [batteryPercent, setBatteryPercent] = useState<number | null>(null)
+    const hasConnectedRef = useRef(false)
     const [controller] = useState(
         () =>
             new SensorController(dependencies, {
                 onStateChange: setState,
-                onSessionStart: device => dispatch(startLiveSession(device, initialComboId)),
+                onSessionStart: device => {
+                    dispatch(
+                        hasConnectedRef.current
+                            ? restartLiveSession(device)
+                            : startLiveSession(device, { comboId: initialComboId }),
+                    )
+                    hasConnectedRef.current = true
+                },
                 onReading: rpm => dispatch(recordReading(rpm)),
                 onBattery: setBatteryPercent,
             }),

@@ -5,6 +5,7 @@ import ButtonRow from '@ripline/components/atoms/ButtonRow'
 import EmptyState from '@ripline/components/molecules/EmptyState'
 import NoResultsState from '@ripline/components/molecules/NoResultsState'
 import Screen from '@ripline/components/molecules/Screen'
+import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
 import SkeletonRows from '@ripline/components/molecules/SkeletonRows'
 import LaunchLogFilters from '@ripline/components/organisms/launches/LaunchLogFilters'
 import LaunchLogList from '@ripline/components/organisms/launches/LaunchLogList'
@@ -14,6 +15,7 @@ import UnsavedLaunchesBanner from '@ripline/components/organisms/launches/Unsave
 import OfflineBanner from '@ripline/components/organisms/OfflineBanner'
 import { getCalendarDate } from '@ripline/domain/dates'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
+import { usePullToRefresh } from '@ripline/hooks/usePullToRefresh'
 import {
     selectLaunchReport,
     selectSessionSummariesOfCombo,
@@ -33,29 +35,44 @@ export default function LaunchLogScreen({ navigation, route }: HomeScreenProps<'
         selectLaunchReport(state, comboId, dayCount, getCalendarDate(Date.now())),
     )
     const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning)
+    const refreshProps = usePullToRefresh()
     const changeCombo = (id: string | null) => navigation.setParams({ comboId: id ?? undefined })
 
-    const renderHeader = () => {
-        if (summaries.length > 0) {
-            const changePercent = report.meanChangePercent
-            return (
-                <TrendCard
-                    statistics={report.statistics}
-                    points={report.trendPoints}
-                    best={{ label: 'Personal best', rpm: report.personalBestRpm }}
-                    emptyMessage={`No launches in the last ${dayCount} days`}
-                    badge={
-                        changePercent !== null && (
-                            <MeanChangeBadge changePercent={changePercent} dayCount={dayCount} />
-                        )
-                    }
+    const screenProps = {
+        title: 'Launch Log',
+        navigationButton: 'menu',
+        banner: (
+            <>
+                <OfflineBanner />
+                <UnsavedLaunchesBanner />
+            </>
+        ),
+        toolbar: (combo || summaries.length > 0) && (
+            <LaunchLogFilters
+                combo={combo}
+                dayCount={dayCount}
+                onComboChange={changeCombo}
+                onDayCountChange={setDayCount}
+            />
+        ),
+        footer: (
+            <ButtonRow>
+                <Button
+                    variant="secondary"
+                    label="Manual entry"
+                    onPress={() => navigation.navigate('ManualEntry', { comboId: combo?.id })}
                 />
-            )
-        }
-        if (isFirstSyncRunning) {
-            return <SkeletonRows label="Loading launches" />
-        }
-        return combo ? (
+                <Button
+                    label="Connect sensor"
+                    icon="bluetooth"
+                    onPress={() => navigation.navigate('Sensor', { comboId: combo?.id })}
+                />
+            </ButtonRow>
+        ),
+    } as const
+
+    if (summaries.length === 0) {
+        const emptyState = combo ? (
             <NoResultsState
                 title="No launches with this combo"
                 message="Connect your sensor or enter a speed to start its trend."
@@ -67,45 +84,33 @@ export default function LaunchLogScreen({ navigation, route }: HomeScreenProps<'
                 message="Connect your launcher sensor, or enter a speed by hand, to see your trend and personal best."
             />
         )
+        return (
+            <ScrollScreen {...screenProps} {...refreshProps}>
+                {isFirstSyncRunning ? <SkeletonRows /> : emptyState}
+            </ScrollScreen>
+        )
     }
 
+    const changePercent = report.meanChangePercent
     return (
-        <Screen
-            title="Launch Log"
-            navigationButton="menu"
-            banner={
-                <>
-                    <OfflineBanner />
-                    <UnsavedLaunchesBanner />
-                </>
-            }
-            toolbar={
-                (combo || summaries.length > 0) && (
-                    <LaunchLogFilters
-                        combo={combo}
-                        dayCount={dayCount}
-                        onComboChange={changeCombo}
-                        onDayCountChange={setDayCount}
-                    />
-                )
-            }
-            footer={
-                <ButtonRow>
-                    <Button
-                        variant="secondary"
-                        label="Manual entry"
-                        onPress={() => navigation.navigate('ManualEntry', { comboId: combo?.id })}
-                    />
-                    <Button
-                        label="Connect sensor"
-                        icon="bluetooth"
-                        onPress={() => navigation.navigate('Sensor', { comboId: combo?.id })}
-                    />
-                </ButtonRow>
-            }
-        >
+        <Screen {...screenProps}>
             <LaunchLogList
-                header={renderHeader()}
+                header={
+                    <TrendCard
+                        statistics={report.statistics}
+                        points={report.trendPoints}
+                        best={{ label: 'Personal best', rpm: report.personalBestRpm }}
+                        emptyMessage={`No launches in the last ${dayCount} days`}
+                        badge={
+                            changePercent !== null && (
+                                <MeanChangeBadge
+                                    changePercent={changePercent}
+                                    dayCount={dayCount}
+                                />
+                            )
+                        }
+                    />
+                }
                 techniques={report.techniques}
                 summaries={summaries}
                 onOpenSession={sessionId => navigation.navigate('SessionDetail', { sessionId })}

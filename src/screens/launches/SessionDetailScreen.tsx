@@ -2,11 +2,10 @@ import { useMemo } from 'react'
 
 import Badge from '@ripline/components/atoms/Badge'
 import IconButton from '@ripline/components/atoms/IconButton'
-import Banner from '@ripline/components/molecules/Banner'
 import ConfirmDialog from '@ripline/components/molecules/ConfirmDialog'
-import EmptyState from '@ripline/components/molecules/EmptyState'
+import DeletedRecordScreen from '@ripline/components/molecules/DeletedRecordScreen'
+import RejectionBanner from '@ripline/components/molecules/RejectionBanner'
 import Screen from '@ripline/components/molecules/Screen'
-import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
 import { showInfoToast } from '@ripline/components/molecules/toast'
 import LaunchList from '@ripline/components/organisms/launches/LaunchList'
 import SessionSetupChips from '@ripline/components/organisms/launches/SessionSetupChips'
@@ -40,22 +39,18 @@ export default function SessionDetailScreen({
 
     if (!session) {
         return (
-            <ScrollScreen title="Session" navigationButton="back">
-                <EmptyState
-                    icon="trash-can-outline"
-                    iconColor="textMuted"
-                    title="Session deleted"
-                    message="It is no longer in your Launch Log."
-                    action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-                />
-            </ScrollScreen>
+            <DeletedRecordScreen
+                title="Session deleted"
+                message="It is no longer in your Launch Log."
+            />
         )
     }
 
     const confirmDeletion = async () => {
         deleteDialog.close()
+        // Leaving first keeps the session on screen during the transition.
+        navigation.goBack()
         if ((await save(deleteSession(session))).isSaved) {
-            navigation.goBack()
             showInfoToast('Session deleted')
         }
     }
@@ -71,11 +66,7 @@ export default function SessionDetailScreen({
                     onPress={deleteDialog.open}
                 />
             }
-            banner={
-                session.rejection && (
-                    <Banner tone="error" message="This session could not sync. Edit it to retry." />
-                )
-            }
+            banner={<RejectionBanner record={session} />}
             toolbar={
                 <SessionSetupChips
                     setup={session}

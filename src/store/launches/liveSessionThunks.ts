@@ -28,20 +28,22 @@ const startRecording =
         dispatch(recordingStarted({ sessionId: createUuid(), comboId, technique, previousBestRpm }))
     }
 
-/** Prepares for readings and remembers the sensor. `comboId` defaults to the last one used. */
+/** Prepares for readings and remembers the sensor. The combo defaults to the last one used. */
 export const startLiveSession =
-    ({ id, name }: SensorDevice, comboId?: string): AppThunk =>
+    ({ id, name }: SensorDevice, setup: Partial<SessionSetup> = {}): AppThunk =>
     (dispatch, getState) => {
+        const { comboId = selectLastUsedComboId(getState()), technique = '' } = setup
         dispatch(sensorConnected(id))
-        dispatch(
-            startRecording({
-                comboId: comboId ?? selectLastUsedComboId(getState()),
-                technique: '',
-            }),
-        )
+        dispatch(startRecording({ comboId, technique }))
         // The only effect of a failure is that the next scan does not list this sensor first.
         dispatch(saveUserValues({ lastSensor: { id, name } })).catch(console.warn)
     }
+
+/** Starts a session with the setup of the previous connection. */
+export const restartLiveSession =
+    (device: SensorDevice): AppThunk =>
+    (dispatch, getState) =>
+        dispatch(startLiveSession(device, selectCurrentRecording(getState())))
 
 /** Sends later readings to a new session, unless the setup stays the same. */
 export const changeLiveSetup =

@@ -7,7 +7,7 @@ import { buildSessionRecords } from '../../factories/launchSessions'
 import { comboFactory } from '../../factories/records'
 import { createSignedInPhone } from '../../support/phones'
 import { press } from '../../support/renderApp'
-import { listStoredSpeeds, openLaunchLog } from './launchScreens'
+import { changeTechnique, listStoredSpeeds, openLaunchLog } from './launchScreens'
 
 const combo = comboFactory.build({ name: 'Rod Wall' })
 
@@ -86,9 +86,7 @@ describe('Launch Log', () => {
 
         fireEvent(touchArea, 'responderGrant', { nativeEvent: { locationX: 200 } })
 
-        expect(screen.getByRole('img', { name: /^Spin speed chart/ })).toHaveTextContent(
-            /8,000 RPMYesterday, 12:00/,
-        )
+        expect(screen.getByLabelText('Yesterday, 12:00: 8,000 RPM')).toBeOnTheScreen()
     })
 })
 
@@ -109,9 +107,7 @@ describe('session detail', () => {
     })
 
     it('changes the technique', async () => {
-        await press('Technique: No technique')
-        fireEvent.changeText(screen.getByLabelText('Technique (optional)'), ' Flat ')
-        await press('Done')
+        await changeTechnique(' Flat ')
 
         expect(phone.select(selectSessions)).toMatchObject([
             { technique: 'Flat', isComboDeleted: true },

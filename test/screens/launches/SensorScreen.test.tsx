@@ -1,4 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
+import { BackHandler } from 'react-native'
 
 import { signOut } from '@ripline/store/account/accountThunks'
 import { selectSessions, selectSessionSummaries } from '@ripline/store/launches/launchSelectors'
@@ -9,7 +10,12 @@ import { comboFactory } from '../../factories/records'
 import { FAKE_SENSOR_DEVICE } from '../../fakes/FakeSensorClient'
 import { createSignedInPhone } from '../../support/phones'
 import { advanceTime, press } from '../../support/renderApp'
-import { listLaunchRowLabels, listStoredSpeeds, openLaunchLog } from './launchScreens'
+import {
+    changeTechnique,
+    listLaunchRowLabels,
+    listStoredSpeeds,
+    openLaunchLog,
+} from './launchScreens'
 
 let phone: Awaited<ReturnType<typeof createSignedInPhone>>
 
@@ -179,9 +185,7 @@ describe('live session', () => {
         await startSession()
         await sendReadings(9000)
 
-        await press('Technique: No technique')
-        fireEvent.changeText(screen.getByLabelText('Technique (optional)'), 'Flat')
-        await press('Done')
+        await changeTechnique('Flat')
         await sendReadings(8000, 8500)
 
         expect(listLaunchRowLabels()).toEqual(['Launch 2: 8,500 RPM', 'Launch 1: 8,000 RPM'])
@@ -255,6 +259,27 @@ describe('end of a session', () => {
         await sendReadings(7000)
 
         expect(listStoredSpeeds(phone)).toEqual([[7000], [8000]])
+    })
+
+    it('keeps the technique on "Connect again"', async () => {
+        await startSession()
+        await changeTechnique('Flat')
+        await press('End session')
+
+        await press('Connect again')
+        await press(/BEYBLADE_TOOL01/)
+
+        expect(screen.getByRole('button', { name: 'Technique: Flat' })).toBeOnTheScreen()
+    })
+
+    it("ends on Android's back button", async () => {
+        const addBackListener = jest.spyOn(BackHandler, 'addEventListener')
+        await startSession()
+
+        act(() => addBackListener.mock.calls.findLast(([, listener]) => listener()))
+
+        expect(phone.sensorClient.isConnected).toBe(false)
+        expect(screen.getByRole('heading', { name: 'Session ended' })).toBeOnTheScreen()
     })
 
     it('disconnects when the account is left', async () => {

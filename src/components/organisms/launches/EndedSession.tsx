@@ -6,6 +6,7 @@ import ButtonRow from '@ripline/components/atoms/ButtonRow'
 import Banner from '@ripline/components/molecules/Banner'
 import EmptyState from '@ripline/components/molecules/EmptyState'
 import Screen from '@ripline/components/molecules/Screen'
+import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
 import { getComboLabel } from '@ripline/domain/combos/assembledCombo'
 import { formatCount, formatLaunchCount, joinDetails } from '@ripline/domain/format'
 import { buildLaunchEntries } from '@ripline/domain/launches/launchEntries'
@@ -58,51 +59,44 @@ export default function EndedSession({ reason, onConnectAgain, onDone }: EndedSe
         .filter(Boolean)
         .join(' ')
 
+    const screenProps = {
+        title: 'Session ended',
+        navigationButton: 'close',
+        banner: (
+            <>
+                <Banner
+                    tone={reason === 'requested' && hasLaunches ? 'success' : 'info'}
+                    message={message}
+                />
+                <UnsavedLaunchesBanner />
+            </>
+        ),
+        footer: (
+            <ButtonRow>
+                <Button label="Connect again" variant="secondary" onPress={onConnectAgain} />
+                <Button label="Done" onPress={onDone} />
+            </ButtonRow>
+        ),
+    } as const
+
+    if (!hasLaunches) {
+        return (
+            <ScrollScreen {...screenProps}>
+                <EmptyState
+                    icon="speedometer"
+                    iconColor="textMuted"
+                    title="No launches recorded"
+                    message="A session without launches is not kept."
+                />
+            </ScrollScreen>
+        )
+    }
+    const badge = hasNewBest && <Badge label="New personal best" icon="trophy" color="primary" />
     return (
-        <Screen
-            title="Session ended"
-            navigationButton="close"
-            banner={
-                <>
-                    <Banner
-                        tone={reason === 'requested' && hasLaunches ? 'success' : 'info'}
-                        message={message}
-                    />
-                    <UnsavedLaunchesBanner />
-                </>
-            }
-            footer={
-                <ButtonRow>
-                    <Button label="Connect again" variant="secondary" onPress={onConnectAgain} />
-                    <Button label="Done" onPress={onDone} />
-                </ButtonRow>
-            }
-        >
+        <Screen {...screenProps}>
             <LaunchList
                 sections={sections}
-                header={
-                    hasLaunches ? (
-                        <SessionTrendCard
-                            launches={allLaunches}
-                            badge={
-                                hasNewBest && (
-                                    <Badge
-                                        label="New personal best"
-                                        icon="trophy"
-                                        color="primary"
-                                    />
-                                )
-                            }
-                        />
-                    ) : (
-                        <EmptyState
-                            icon="speedometer"
-                            iconColor="textMuted"
-                            title="No launches recorded"
-                            message="A session without launches is not kept."
-                        />
-                    )
-                }
+                header={<SessionTrendCard launches={allLaunches} badge={badge} />}
             />
         </Screen>
     )

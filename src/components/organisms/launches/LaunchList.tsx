@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
 
-import { listContentStyles } from '@ripline/components/molecules/Screen'
+import { listContentStyles, NO_SCROLL_ANCHORING } from '@ripline/components/molecules/Screen'
 import SectionHeader from '@ripline/components/molecules/SectionHeader'
 import type { LaunchEntry } from '@ripline/domain/launches/launchEntries'
 import { useDeleteLaunch } from '@ripline/hooks/launches/useDeleteLaunch'
@@ -21,9 +21,6 @@ interface LaunchListProps {
     header: ReactElement
     footer?: ReactElement | null
 }
-
-// A new launch is inserted at the top and must not scroll the header away.
-const SCROLL_ANCHORING = { disabled: true }
 
 export default function LaunchList({ sections, header, footer }: LaunchListProps) {
     // The second tap of a double tap would hit the row that takes the deleted one's position.
@@ -49,7 +46,7 @@ export default function LaunchList({ sections, header, footer }: LaunchListProps
             }
             ListHeaderComponent={header}
             ListFooterComponent={footer}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
+            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             contentContainerStyle={listContentStyles.default}
             tabIndex={0}
         />

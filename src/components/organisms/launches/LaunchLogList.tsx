@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { type ReactElement, useMemo } from 'react'
 
-import { listContentStyles } from '@ripline/components/molecules/Screen'
+import { listContentStyles, NO_SCROLL_ANCHORING } from '@ripline/components/molecules/Screen'
 import SectionHeader from '@ripline/components/molecules/SectionHeader'
 import { formatInteger } from '@ripline/domain/format'
 import type { SessionSummary } from '@ripline/domain/launches/sessionSummary'
@@ -23,9 +23,6 @@ type ListItem = { key: string } & (
     | { type: 'technique'; technique: TechniqueComparison }
     | { type: 'session'; summary: SessionSummary }
 )
-
-// A filter replaces the rows as a whole, so no row may anchor the scroll position.
-const SCROLL_ANCHORING = { disabled: true }
 
 function buildSection(title: string, detail: string, rows: ListItem[]): ListItem[] {
     return rows.length === 0 ? [] : [{ type: 'header', key: title, title, detail }, ...rows]
@@ -88,7 +85,7 @@ export default function LaunchLogList({
             getItemType={item => item.type}
             renderItem={renderItem}
             ListHeaderComponent={header}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
+            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
             contentContainerStyle={listContentStyles.default}
             tabIndex={0}
         />

@@ -75,6 +75,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     launchNumber: { minWidth: 20 },
     details: { flex: 1, gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.md },
     marks: { minHeight: 20, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-    rpm: { minWidth: 56 },
+    rpm: { minWidth: 62 },
     divider: { position: 'absolute', top: 0, left: 14, right: 14 },
 }))

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import Card from '@ripline/components/atoms/Card'
@@ -13,6 +13,7 @@ import {
     MIN_LAUNCH_COUNT_FOR_CONSISTENCY,
 } from '@ripline/domain/launches/launchStatistics'
 import type { TrendPoint } from '@ripline/domain/launches/launchTrend'
+import { describeTrendPoint } from '@ripline/domain/launches/trendAxes'
 import { spacing } from '@ripline/theme'
 
 import TrendChart from './TrendChart'
@@ -33,16 +34,31 @@ export default function TrendCard({
     badge,
     emptyMessage = 'No launches',
 }: TrendCardProps) {
+    const [touchedPoint, setTouchedPoint] = useState<TrendPoint>()
     return (
         <Card>
-            <View style={styles.header}>
-                <Statistic
-                    size="display"
-                    label={`Mean · ${formatLaunchCount(count)}`}
-                    value={formatInteger(meanRpm)}
-                    unit="RPM"
-                />
-                {badge}
+            <View>
+                {/* It keeps its space under the read-out, so that the chart does not move. */}
+                <View style={[styles.header, touchedPoint && styles.hidden]}>
+                    <Statistic
+                        size="display"
+                        label={`Mean · ${formatLaunchCount(count)}`}
+                        value={formatInteger(meanRpm)}
+                        unit="RPM"
+                    />
+                    {badge}
+                </View>
+                {touchedPoint && (
+                    <View style={styles.readout}>
+                        <Statistic
+                            size="display"
+                            label={describeTrendPoint(touchedPoint)}
+                            value={formatInteger(touchedPoint.rpm)}
+                            unit="RPM"
+                            color="accent"
+                        />
+                    </View>
+                )}
             </View>
             {meanRpm === null ? (
                 <View style={styles.emptyChart}>
@@ -52,7 +68,12 @@ export default function TrendCard({
                     </Text>
                 </View>
             ) : (
-                <TrendChart points={points} meanRpm={meanRpm} />
+                <TrendChart
+                    points={points}
+                    meanRpm={meanRpm}
+                    touchedPoint={touchedPoint}
+                    onTouchPoint={setTouchedPoint}
+                />
             )}
             <Divider />
             <StatisticRow
@@ -79,5 +100,7 @@ const styles = StyleSheet.create({
         justifyContent: 'space-between',
         gap: spacing.xs,
     },
+    hidden: { opacity: 0 },
+    readout: { position: 'absolute', top: 0, left: 0, right: 0 },
     emptyChart: { minHeight: 150, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
 })

@@ -1,24 +1,25 @@
 import minBy from 'lodash/minBy'
 import { useState } from 'react'
-import { type GestureResponderEvent, View } from 'react-native'
+import { type GestureResponderEvent, useWindowDimensions, View } from 'react-native'
 import { LineChart } from 'react-native-gifted-charts'
 
 import Text from '@ripline/components/atoms/Text'
-import { formatInteger } from '@ripline/domain/format'
 import type { TrendPoint } from '@ripline/domain/launches/launchTrend'
 import {
     buildRpmAxis,
     buildTimeLabels,
     describeTrend,
-    describeTrendPoint,
     getTimeFractions,
 } from '@ripline/domain/launches/trendAxes'
-import { createStylesHook, radii, spacing, typography, useTheme } from '@ripline/theme'
+import { createStylesHook, typography, useTheme } from '@ripline/theme'
 
 interface TrendChartProps {
     /** At least one, oldest first. */
     points: readonly TrendPoint[]
     meanRpm: number
+    touchedPoint: TrendPoint | undefined
+    /** Receives the point nearest to the finger, and undefined when the touch ends. */
+    onTouchPoint: (point: TrendPoint | undefined) => void
 }
 
 const PLOT_HEIGHT = 128
@@ -27,11 +28,16 @@ const AXIS_LABEL_WIDTH = 36
 const PLOT_INSET = 6
 const MAX_DOTTED_POINT_COUNT = 16
 
-export default function TrendChart({ points, meanRpm }: TrendChartProps) {
+export default function TrendChart({
+    points,
+    meanRpm,
+    touchedPoint,
+    onTouchPoint,
+}: TrendChartProps) {
     const styles = useStyles()
     const { colors } = useTheme()
     const [plotWidth, setPlotWidth] = useState(0)
-    const [touchX, setTouchX] = useState<number | null>(null)
+    const axisLabelWidth = AXIS_LABEL_WIDTH * useWindowDimensions().fontScale
 
     const { minRpm, maxRpm, labels } = buildRpmAxis(points.map(point => point.rpm))
     const timeLabels = buildTimeLabels(points[0]?.time ?? 0, points.at(-1)?.time ?? 0)
@@ -40,20 +46,18 @@ export default function TrendChart({ points, meanRpm }: TrendChartProps) {
         point,
         x: (fractions[index] ?? 0) * (plotWidth - 2 * PLOT_INSET),
     }))
-    const touchedPoint =
-        touchX === null
-            ? undefined
-            : minBy(plottedPoints, ({ x }) => Math.abs(x + PLOT_INSET - touchX))?.point
+    const lineSpan = (plottedPoints.at(-1)?.x ?? 0) - (plottedPoints[0]?.x ?? 0)
     const highlightedPoint = touchedPoint ?? points.at(-1)
-    const trackTouch = (event: GestureResponderEvent) => setTouchX(event.nativeEvent.locationX)
-    const endTouch = () => setTouchX(null)
+    const trackTouch = ({ nativeEvent: { locationX } }: GestureResponderEvent) =>
+        onTouchPoint(minBy(plottedPoints, ({ x }) => Math.abs(x + PLOT_INSET - locationX))?.point)
+    const endTouch = () => onTouchPoint(undefined)
 
     return (
         <View accessible role="img" aria-label={describeTrend(points, meanRpm)}>
             <View style={styles.plot}>
                 {plotWidth > 0 && (
                     <LineChart
-                        areaChart
+                        areaChart={lineSpan > 0}
                         disableScroll
                         data={plottedPoints.map(({ point, x }) => ({
                             x,
@@ -68,6 +72,8 @@ export default function TrendChart({ points, meanRpm }: TrendChartProps) {
                         }))}
                         xScale={1}
                         xOffset={0}
+                        // The library closes the area at `spacing` times the last index, whatever `x` is.
+                        spacing={lineSpan > 0 ? lineSpan / (points.length - 1) : undefined}
                         width={plotWidth}
                         height={PLOT_HEIGHT}
                         initialSpacing={PLOT_INSET}
@@ -75,7 +81,8 @@ export default function TrendChart({ points, meanRpm }: TrendChartProps) {
                         maxValue={maxRpm - minRpm}
                         noOfSections={labels.length - 1}
                         yAxisLabelTexts={labels}
-                        yAxisLabelWidth={AXIS_LABEL_WIDTH}
+                        yAxisLabelWidth={axisLabelWidth}
+                        yAxisLabelContainerStyle={styles.axisLabelContainer}
                         yAxisTextStyle={styles.axisLabel}
                         yAxisThickness={0}
                         xAxisColor={colors.outline}
@@ -92,13 +99,19 @@ export default function TrendChart({ points, meanRpm }: TrendChartProps) {
                         endOpacity={0.03}
                         showReferenceLine1
                         referenceLine1Position={meanRpm - minRpm}
-                        referenceLine1Config={{ color: colors.textMuted, thickness: 1, dashGap: 4 }}
+                        referenceLine1Config={{
+                            type: 'dashed',
+                            color: colors.textMuted,
+                            thickness: 1,
+                            dashWidth: 4,
+                            dashGap: 4,
+                        }}
                     />
                 )}
                 {/* The library's own pointer keeps the touch, which stops the list from scrolling. */}
                 <View
                     testID="trend-touch-area"
-                    style={styles.touchArea}
+                    style={[styles.touchArea, { left: axisLabelWidth }]}
                     onLayout={event => setPlotWidth(event.nativeEvent.layout.width)}
                     onStartShouldSetResponder={() => true}
                     onResponderGrant={trackTouch}
@@ -107,19 +120,19 @@ export default function TrendChart({ points, meanRpm }: TrendChartProps) {
                     onResponderTerminate={endTouch}
                 />
             </View>
-            <View style={[styles.timeAxis, timeLabels.length === 1 && styles.centred]}>
+            <View
+                style={[
+                    styles.timeAxis,
+                    { marginLeft: axisLabelWidth },
+                    timeLabels.length === 1 && styles.centred,
+                ]}
+            >
                 {timeLabels.map(label => (
                     <Text key={label} variant="caption">
                         {label}
                     </Text>
                 ))}
             </View>
-            {touchedPoint && (
-                <View style={styles.readout}>
-                    <Text variant="number">{`${formatInteger(touchedPoint.rpm)} RPM`}</Text>
-                    <Text variant="secondary">{describeTrendPoint(touchedPoint)}</Text>
-                </View>
-            )}
         </View>
     )
 }
@@ -127,26 +140,12 @@ export default function TrendChart({ points, meanRpm }: TrendChartProps) {
 const useStyles = createStylesHook(({ colors }) => ({
     plot: { minHeight: PLOT_HEIGHT },
     axisLabel: { ...typography.caption, color: colors.textMuted },
-    touchArea: { position: 'absolute', top: 0, right: 0, bottom: 0, left: AXIS_LABEL_WIDTH },
+    axisLabelContainer: { alignItems: 'flex-start' },
+    touchArea: { position: 'absolute', top: 0, right: 0, bottom: 0 },
     timeAxis: {
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'space-between',
-        marginLeft: AXIS_LABEL_WIDTH,
     },
     centred: { justifyContent: 'center' },
-    // Above the plot, where the player's finger does not cover it.
-    readout: {
-        position: 'absolute',
-        bottom: '100%',
-        left: 0,
-        right: 0,
-        minHeight: 64,
-        alignItems: 'center',
-        justifyContent: 'center',
-        paddingHorizontal: spacing.sm,
-        borderRadius: radii.tile,
-        backgroundColor: colors.surfaceRaised,
-        pointerEvents: 'none',
-    },
 }))
