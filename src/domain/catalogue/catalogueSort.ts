@@ -29,6 +29,10 @@ export interface CatalogueSort {
 
 export const DEFAULT_SORT: CatalogueSort = { attribute: 'generation', direction: 'desc' }
 
+export function reverseDirection(direction: SortDirection): SortDirection {
+    return direction === 'asc' ? 'desc' : 'asc'
+}
+
 /** Ties keep the order of `index`. A missing value sorts last in both directions. */
 export function sortCatalogue(
     index: CatalogueSearchIndex,

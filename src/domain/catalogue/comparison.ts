@@ -1,7 +1,7 @@
 import { formatWeight } from '@ripline/domain/format'
 import type { CatalogPart } from '@ripline/types/records'
 
-import { MAX_RATING, RATING_LABELS, RATING_NAMES, type RatingName } from './ratings'
+import { formatRating, MAX_RATING, RATING_LABELS, RATING_NAMES, type RatingName } from './ratings'
 
 export const MIN_COMPARED_PART_COUNT = 2
 export const MAX_COMPARED_PART_COUNT = 3
@@ -28,7 +28,7 @@ function compareRating(parts: readonly CatalogPart[], ratingName: RatingName): C
         label: RATING_LABELS[ratingName].full,
         cells: parts.map(part => ({
             part,
-            valueText: String(part[ratingName]),
+            valueText: formatRating(part, ratingName),
             fraction: part[ratingName] / MAX_RATING,
             isHighest: part[ratingName] === highestRating,
         })),

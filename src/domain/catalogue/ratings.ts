@@ -15,10 +15,15 @@ export const MAX_RATING = LIMITS.Rating.maximum
 
 export const RATING_BASIS_NOTES: Record<CatalogPart['ratingBasis'], string> = {
     published: 'Ratings are the maker’s published figures, scaled to 0–10.',
-    derived: 'No figures are published. These are estimated from its class or a similar part.',
-    'model-labelled': 'No figures are published. These are estimated by an AI model.',
+    derived: 'Based on the part’s class or a similar part, not on official figures.',
+    'model-labelled': 'An AI model’s estimate, not official figures.',
 }
 
 export function hasEstimatedRatings({ ratingBasis }: CatalogPart): boolean {
     return ratingBasis !== 'published'
+}
+
+/** Marks an estimate with a tilde: "~7". */
+export function formatRating(part: CatalogPart, ratingName: RatingName): string {
+    return `${hasEstimatedRatings(part) ? '~' : ''}${part[ratingName]}`
 }

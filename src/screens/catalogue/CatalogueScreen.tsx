@@ -1,37 +1,31 @@
 import type { ListRenderItem } from '@shopify/flash-list'
-import xor from 'lodash/xor'
+import xorBy from 'lodash/xorBy'
 import { useCallback, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 
-import Button from '@ripline/components/atoms/Button'
 import { showInfoToast } from '@ripline/components/molecules/toast'
 import CatalogueBrowser from '@ripline/components/organisms/catalogue/CatalogueBrowser'
 import CataloguePartRow from '@ripline/components/organisms/catalogue/CataloguePartRow'
-import {
-    MAX_COMPARED_PART_COUNT,
-    MIN_COMPARED_PART_COUNT,
-} from '@ripline/domain/catalogue/comparison'
+import CompareBar from '@ripline/components/organisms/catalogue/CompareBar'
+import { MAX_COMPARED_PART_COUNT } from '@ripline/domain/catalogue/comparison'
 import { useCatalogueQuery } from '@ripline/hooks/catalogue/useCatalogueQuery'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { selectOwnedQuantities } from '@ripline/store/collection/collectionSelectors'
-import { spacing } from '@ripline/theme'
-import type { HomeScreenProps } from '@ripline/types/navigation'
 import type { CatalogPart } from '@ripline/types/records'
 
-export default function CatalogueScreen({ navigation }: HomeScreenProps<'Catalogue'>) {
+export default function CatalogueScreen() {
     const query = useCatalogueQuery(useAppSelector(selectOwnedQuantities))
-    const [comparedIds, setComparedIds] = useState<string[]>([])
+    const [comparedParts, setComparedParts] = useState<CatalogPart[]>([])
 
     const toggleCompared = useCallback(
         (part: CatalogPart) => {
-            const nextIds = xor(comparedIds, [part.id])
-            if (nextIds.length > MAX_COMPARED_PART_COUNT) {
+            const nextParts = xorBy(comparedParts, [part], 'id')
+            if (nextParts.length > MAX_COMPARED_PART_COUNT) {
                 showInfoToast(`Compare up to ${MAX_COMPARED_PART_COUNT}`)
             } else {
-                setComparedIds(nextIds)
+                setComparedParts(nextParts)
             }
         },
-        [comparedIds],
+        [comparedParts],
     )
 
     const renderItem = useCallback<ListRenderItem<CatalogPart>>(
@@ -39,30 +33,11 @@ export default function CatalogueScreen({ navigation }: HomeScreenProps<'Catalog
             <CataloguePartRow
                 part={item}
                 control="compare"
-                isCompared={comparedIds.includes(item.id)}
+                isCompared={comparedParts.some(part => part.id === item.id)}
                 onControlPress={toggleCompared}
             />
         ),
-        [comparedIds, toggleCompared],
-    )
-
-    const canCompare = comparedIds.length >= MIN_COMPARED_PART_COUNT
-    const footer = comparedIds.length > 0 && (
-        <View style={styles.footer}>
-            <Button
-                variant="secondary"
-                label="Clear"
-                onPress={() => setComparedIds([])}
-                style={styles.clearButton}
-            />
-            <Button
-                label={canCompare ? `Compare ${comparedIds.length} parts` : 'Tick one more part'}
-                variant={canCompare ? 'primary' : 'secondary'}
-                disabled={!canCompare}
-                onPress={() => navigation.navigate('Compare', { catalogPartIds: comparedIds })}
-                style={styles.compareButton}
-            />
-        </View>
+        [comparedParts, toggleCompared],
     )
 
     return (
@@ -72,13 +47,15 @@ export default function CatalogueScreen({ navigation }: HomeScreenProps<'Catalog
             query={query}
             controlLabel="Compare"
             renderItem={renderItem}
-            footer={footer}
+            footer={
+                comparedParts.length > 0 && (
+                    <CompareBar
+                        parts={comparedParts}
+                        onRemove={toggleCompared}
+                        onClear={() => setComparedParts([])}
+                    />
+                )
+            }
         />
     )
 }
-
-const styles = StyleSheet.create({
-    footer: { flexDirection: 'row', gap: spacing.md },
-    clearButton: { flex: 1 },
-    compareButton: { flex: 2 },
-})

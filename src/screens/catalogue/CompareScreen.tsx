@@ -43,9 +43,7 @@ export default function CompareScreen({ navigation, route }: RootScreenProps<'Co
                 )
             }
         >
-            {hasMixedScales && (
-                <Banner message="Each generation and kind of part has its own rating scale, so only the weights compare exactly." />
-            )}
+            {hasMixedScales && <Banner message="These parts are rated on different scales." />}
             <View>
                 <View style={styles.columns}>
                     {parts.map(part => (

@@ -62,7 +62,7 @@ export default function PartDetailScreen({ navigation, route }: RootScreenProps<
                 />
             }
         >
-            <PartHero part={part} heightRatio={0.25} />
+            <PartHero part={part} heightRatio={0.21} />
             <View>
                 <Text role="heading" variant="display">
                     {part.name}

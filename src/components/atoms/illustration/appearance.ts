@@ -63,9 +63,10 @@ export function getPartAppearance(part: IllustratedPart): PartAppearance {
     }
 }
 
-/** Returns the first character of each of the first two words. */
+/** Returns the first character of each of the first two words, ignoring brackets. */
 export function getInitials(name: string): string {
     return name
+        .replace(/[()]/g, '')
         .trim()
         .split(/\s+/, 2)
         .map(word => Array.from(word)[0])

@@ -71,7 +71,7 @@ export default function CatalogueFilterSheet({
                 value={filters.ownership}
                 onChange={ownership => onChange({ ownership })}
             />
-            <View>
+            <View style={styles.chipSections}>
                 <FilterChipSection
                     title="Type"
                     values={PART_TYPES}
@@ -133,6 +133,7 @@ export default function CatalogueFilterSheet({
 }
 
 const styles = StyleSheet.create({
+    chipSections: { gap: spacing.sm },
     sliders: { gap: 0, marginTop: spacing.sm, paddingBottom: spacing.xs },
     weightRange: { flexDirection: 'row', gap: spacing.md },
     weightField: { flex: 1 },

@@ -8,7 +8,7 @@ import IconButton from '@ripline/components/atoms/IconButton'
 import Text from '@ripline/components/atoms/Text'
 import PartPicture from '@ripline/components/molecules/PartPicture'
 import { describeCatalogPart } from '@ripline/domain/catalogue/partLabels'
-import { RATING_LABELS, RATING_NAMES } from '@ripline/domain/catalogue/ratings'
+import { hasEstimatedRatings, RATING_LABELS, RATING_NAMES } from '@ripline/domain/catalogue/ratings'
 import { formatWeight } from '@ripline/domain/format'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { selectOwnedQuantities } from '@ripline/store/collection/collectionSelectors'
@@ -34,6 +34,7 @@ function getAccessibilityLabel(part: CatalogPart, ownedQuantity: number): string
         describeCatalogPart(part),
         ...(ownedQuantity > 0 ? [formatOwnedLabel(ownedQuantity)] : []),
         ...RATING_NAMES.map(ratingName => `${RATING_LABELS[ratingName].full} ${part[ratingName]}`),
+        ...(hasEstimatedRatings(part) ? ['Estimated ratings'] : []),
         part.weightG === null ? 'Weight unknown' : formatWeight(part.weightG),
     ].join(', ')
 }

@@ -1,9 +1,10 @@
 import SegmentedControl from '@ripline/components/atoms/SegmentedControl'
 import OptionSheet from '@ripline/components/molecules/OptionSheet'
-import type {
-    CatalogueSort,
-    SortAttribute,
-    SortDirection,
+import {
+    type CatalogueSort,
+    reverseDirection,
+    type SortAttribute,
+    type SortDirection,
 } from '@ripline/domain/catalogue/catalogueSort'
 
 interface CatalogueSortSheetProps {
@@ -63,10 +64,7 @@ export default function CatalogueSortSheet({
     ...sheetProps
 }: CatalogueSortSheetProps) {
     const { defaultDirection, directionLabels } = SORT_OPTIONS[sort.attribute]
-    const directions: SortDirection[] = [
-        defaultDirection,
-        defaultDirection === 'asc' ? 'desc' : 'asc',
-    ]
+    const directions = [defaultDirection, reverseDirection(defaultDirection)]
     const selectAttribute = (attribute: SortAttribute) => {
         if (attribute !== sort.attribute) {
             onChange({ attribute, direction: SORT_OPTIONS[attribute].defaultDirection })

@@ -1,7 +1,12 @@
 import { StyleSheet, View } from 'react-native'
 
 import RatingBar from '@ripline/components/molecules/RatingBar'
-import { MAX_RATING, RATING_LABELS, RATING_NAMES } from '@ripline/domain/catalogue/ratings'
+import {
+    formatRating,
+    MAX_RATING,
+    RATING_LABELS,
+    RATING_NAMES,
+} from '@ripline/domain/catalogue/ratings'
 import { getWeightFraction } from '@ripline/domain/catalogue/weightScale'
 import { formatWeight } from '@ripline/domain/format'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
@@ -24,7 +29,7 @@ export default function PartRatingBars({ part, compact = false }: PartRatingBars
                     key={ratingName}
                     compact={compact}
                     label={RATING_LABELS[ratingName][compact ? 'short' : 'full']}
-                    valueText={String(part[ratingName])}
+                    valueText={formatRating(part, ratingName)}
                     fraction={part[ratingName] / MAX_RATING}
                     color={ratingName}
                 />
