@@ -6,6 +6,7 @@ import Button from '@ripline/components/atoms/Button'
 import IconButton from '@ripline/components/atoms/IconButton'
 import Banner from '@ripline/components/molecules/Banner'
 import ConfirmDialog from '@ripline/components/molecules/ConfirmDialog'
+import RejectionBanner from '@ripline/components/molecules/RejectionBanner'
 import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
 import { showSuccessToast } from '@ripline/components/molecules/toast'
 import type { CollectionPart } from '@ripline/domain/collection/collectionPart'
@@ -76,12 +77,7 @@ export default function OwnedPartEditor({ part, isDeleted }: OwnedPartEditorProp
             {isDeleted && (
                 <Banner tone="warning" message="This part was deleted. Save to add it back." />
             )}
-            {ownedPart.rejection && (
-                <Banner
-                    tone="error"
-                    message="The server refused this part. Check it and save again."
-                />
-            )}
+            <RejectionBanner record={ownedPart} />
             <OwnedPartHeader part={part} />
             <OwnedPartFields
                 form={form}

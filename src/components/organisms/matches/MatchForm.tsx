@@ -6,9 +6,9 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import Button from '@ripline/components/atoms/Button'
 import ButtonRow from '@ripline/components/atoms/ButtonRow'
 import IconButton from '@ripline/components/atoms/IconButton'
-import Banner from '@ripline/components/molecules/Banner'
 import ConfirmDialog from '@ripline/components/molecules/ConfirmDialog'
 import FormTextField from '@ripline/components/molecules/FormTextField'
+import RejectionBanner from '@ripline/components/molecules/RejectionBanner'
 import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
 import { formatCount } from '@ripline/domain/format'
 import { LIMITS } from '@ripline/domain/limits.generated'
@@ -33,9 +33,7 @@ interface MatchFormProps {
 export default function MatchForm({ isNew, actions, onOpenBattles }: MatchFormProps) {
     const { draft, errors, control } = useMatchDraft()
     const { submitCount } = useFormState({ control })
-    const rejection = useAppSelector(
-        state => selectRecordById(state, 'matches', draft.matchId)?.rejection,
-    )
+    const storedMatch = useAppSelector(state => selectRecordById(state, 'matches', draft.matchId))
     const deleteDialog = useDisclosure()
     const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null)
     const scoreCardTopRef = useRef(0)
@@ -64,7 +62,7 @@ export default function MatchForm({ isNew, actions, onOpenBattles }: MatchFormPr
                     />
                 )
             }
-            banner={rejection && <Banner tone="error" message={rejection.message} />}
+            banner={<RejectionBanner record={storedMatch} />}
             footer={
                 <ButtonRow>
                     {isNew && (
