@@ -1,3 +1,4 @@
+import { formatInteger } from '@ripline/domain/format'
 import type { MatchResult } from '@ripline/types/records'
 
 const WILSON_Z = 1.96
@@ -45,7 +46,8 @@ export function calculateWilsonLowerBound({ winCount, lossCount }: ResultCounts)
 
 /** Formats "17–7", or "41–23–2" when there are draws. */
 export function formatResultCounts({ winCount, lossCount, drawCount }: ResultCounts): string {
-    return (drawCount > 0 ? [winCount, lossCount, drawCount] : [winCount, lossCount]).join('–')
+    const counts = drawCount > 0 ? [winCount, lossCount, drawCount] : [winCount, lossCount]
+    return counts.map(formatInteger).join('–')
 }
 
 /** Returns the results of the last five of `matches` (newest first), the newest last. */
