@@ -1,4 +1,3 @@
-import isByteLength from 'validator/lib/isByteLength'
 import isEmail from 'validator/lib/isEmail'
 
 import { LIMITS } from '@ripline/domain/limits.generated'
@@ -8,7 +7,7 @@ export const RESET_CODE_LENGTH = 8
 
 /** Accepts an address typed in full-width characters, in capitals or between spaces. */
 export function cleanEmail(text: string): string {
-    return text.normalize('NFKC').trim().toLowerCase()
+    return cleanSingleLineText(text.normalize('NFKC')).toLowerCase()
 }
 
 /** Accepts a code typed in full-width digits, or grouped with spaces or hyphens. */
@@ -38,7 +37,7 @@ export function validateNewPassword(password: string): string | undefined {
     }
     return (
         validateTextLength(password, maxLength) ??
-        (isByteLength(password, { max: maxLength })
+        (new TextEncoder().encode(password).length <= maxLength
             ? undefined
             : 'Use a shorter password. Emoji, accents and Japanese take extra room')
     )

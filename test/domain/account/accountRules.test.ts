@@ -12,6 +12,10 @@ describe('e-mail', () => {
         expect(cleanEmail(text)).toBe('mika@example.com')
     })
 
+    it('ignores half of an emoji', () => {
+        expect(validateEmail('mika@example.com\ud83c')).toBeUndefined()
+    })
+
     it('accepts an address between spaces', () => {
         expect(validateEmail(' mika+x@example.co.jp ')).toBeUndefined()
     })
