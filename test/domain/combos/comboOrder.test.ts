@@ -4,7 +4,10 @@ import { sumLaunches } from '@ripline/domain/launches/launchStatistics'
 
 import { comboFactory, launchFactory } from '../../factories/records'
 
-function buildSummary(name: string, { winCount = 0, lossCount = 0, launchCount = 0, isFavorite = false }) {
+function buildSummary(
+    name: string,
+    { winCount = 0, lossCount = 0, launchCount = 0, isFavorite = false },
+) {
     return {
         ...assembleCombo({ ...comboFactory.build({ name, isFavorite }), synced: true }, new Map()),
         matchCount: winCount + lossCount,
