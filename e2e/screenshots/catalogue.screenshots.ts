@@ -46,7 +46,7 @@ test.describe('with a collection', () => {
         await capture('filters-error')
         await page.getByLabel('Heaviest').fill('')
         await clickButton(page, /^Show \d+ parts/)
-        await clickButton(page, 'Sort parts')
+        await clickButton(page, 'Sort')
         await capture('sort')
         await page.getByRole('radio', { name: 'Attack' }).click()
         await page.getByRole('checkbox', { name: 'Compare Dran Buster' }).click()

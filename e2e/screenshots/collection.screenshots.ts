@@ -59,7 +59,7 @@ test.describe('with parts', () => {
 
     test('list', async ({ page, capture }) => {
         await capture('list')
-        await clickButton(page, 'Sort parts')
+        await clickButton(page, 'Sort')
         await capture('sort')
         await page.getByRole('radio', { name: 'Most used' }).click()
         await page.getByRole('searchbox').fill('no such part')
@@ -96,9 +96,9 @@ test.describe('with parts', () => {
         await clickButton(page, /^Viper Tail 5-80O/)
         await page.getByRole('switch').click()
         await capture('product-contents')
-        await clickButton(page, 'Close In BX-16')
+        await clickButton(page, 'Close Inside BX-16')
         await page.getByLabel('Code or name').fill('BX-21')
-        await clickButton(page, /^Hells Chain Deck Set/)
+        await clickButton(page, /Hells Chain Deck Set/)
         await capture('product-set')
     })
 
@@ -106,7 +106,7 @@ test.describe('with parts', () => {
         await clickButton(page, /Basic Line parts/)
         await expect(page.getByText('X generation')).toBeVisible()
         await capture('series')
-        await clickButton(page, /Unique Line parts/)
+        await clickButton(page, /Unique Line/)
         await clickButton(page, 'Add Aero Pegasus')
         await expect(page.getByText('Aero Pegasus added')).toBeVisible()
         await capture('series-missing')

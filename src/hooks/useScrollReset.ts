@@ -1,8 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef } from 'react'
 
-// Results are replaced as a whole, so no row may anchor the scroll position.
-const SCROLL_ANCHORING = { disabled: true }
+import { NO_SCROLL_ANCHORING } from '@ripline/components/molecules/Screen'
 
 /** Returns the props of a FlashList that scrolls to its top whenever `criteria` change by value. */
 export function useScrollReset<Item>(criteria: unknown[]) {
@@ -11,5 +10,5 @@ export function useScrollReset<Item>(criteria: unknown[]) {
     useEffect(() => {
         ref.current?.scrollToOffset({ offset: 0, animated: false })
     }, [criteriaKey])
-    return { ref, maintainVisibleContentPosition: SCROLL_ANCHORING }
+    return { ref, maintainVisibleContentPosition: NO_SCROLL_ANCHORING }
 }

@@ -45,7 +45,11 @@ export default function RootNavigator({ isSignedIn }: RootNavigatorProps) {
 
                     <Stack.Screen name="PartDetail" component={PartDetailScreen} />
                     <Stack.Screen name="Compare" component={CompareScreen} />
-                    <Stack.Screen name="OwnedPart" component={OwnedPartScreen} />
+                    <Stack.Screen
+                        name="OwnedPart"
+                        component={OwnedPartScreen}
+                        getId={({ params }) => params.ownedPartId}
+                    />
                     <Stack.Screen name="AddFromCatalogue" component={AddFromCatalogueScreen} />
                     <Stack.Screen name="AddByProduct" component={AddByProductScreen} />
                     <Stack.Screen name="CustomPart" component={CustomPartScreen} />

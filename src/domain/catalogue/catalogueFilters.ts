@@ -1,3 +1,4 @@
+import compact from 'lodash/compact'
 import uniq from 'lodash/uniq'
 import without from 'lodash/without'
 
@@ -96,38 +97,39 @@ function formatWeightRange(filters: CatalogueFilters): string | null {
 
 export function listActiveFilters(filters: CatalogueFilters): ActiveFilter[] {
     const { types, generations, series, ownership } = filters
-    const activeFilters: ActiveFilter[] = [
+    const weightLabel = formatWeightRange(filters)
+    return compact([
+        ownership !== 'all' && {
+            key: 'ownership',
+            label: OWNERSHIP_LABELS[ownership],
+            removal: { ownership: 'all' as const },
+        },
         ...types.map(type => ({
             key: `type:${type}`,
             label: PART_TYPE_LABELS[type].singular,
             removal: { types: without(types, type) },
-        })),
-        ...generations.map(generation => ({
-            key: `generation:${generation}`,
-            label: `${generation} generation`,
-            removal: { generations: without(generations, generation) },
         })),
         ...series.map(seriesName => ({
             key: `series:${seriesName}`,
             label: seriesName,
             removal: { series: without(series, seriesName) },
         })),
+        ...generations.map(generation => ({
+            key: `generation:${generation}`,
+            label: `${generation} generation`,
+            removal: { generations: without(generations, generation) },
+        })),
         ...RATING_NAMES.filter(ratingName => filters[ratingName] > 0).map(ratingName => ({
             key: ratingName,
             label: `${RATING_LABELS[ratingName].full} ${filters[ratingName]}+`,
             removal: { [ratingName]: 0 },
         })),
-    ]
-    const weightLabel = formatWeightRange(filters)
-    if (weightLabel !== null) {
-        const removal = { minWeightText: '', maxWeightText: '' }
-        activeFilters.push({ key: 'weight', label: weightLabel, removal })
-    }
-    if (ownership !== 'all') {
-        const label = OWNERSHIP_LABELS[ownership]
-        activeFilters.push({ key: 'ownership', label, removal: { ownership: 'all' } })
-    }
-    return activeFilters
+        weightLabel !== null && {
+            key: 'weight',
+            label: weightLabel,
+            removal: { minWeightText: '', maxWeightText: '' },
+        },
+    ])
 }
 
 /** Lists the series of the chosen generations. A chosen series stays listed, to be switched off. */

@@ -3,6 +3,7 @@ import uniq from 'lodash/uniq'
 
 import { validateComboParts } from '@ripline/domain/combos/comboForm'
 import { createSearchIndex, querySearchIndex, type SearchIndex } from '@ripline/domain/searchIndex'
+import { getSearchKey } from '@ripline/domain/text'
 import type { CatalogPart, Product } from '@ripline/types/records'
 
 import { getNameSortKey } from './catalogueOrder'
@@ -82,7 +83,10 @@ export function createProductSearchIndex(
     )
 }
 
-/** Searches by product code, product name, and the names and aliases of the parts inside. */
+/**
+ * Searches by product code, product name, and the names and aliases of the parts inside. A whole
+ * code returns only its product: the "16" of "BX 16" also matches every ratchet named 1-60.
+ */
 export function searchProducts(
     index: SearchIndex<BoxContents>,
     query: string,
@@ -98,7 +102,10 @@ export function searchProducts(
         result.possibleContents.push(contents)
         resultsByProduct.set(product, result)
     }
-    return [...resultsByProduct.values()]
+    const results = [...resultsByProduct.values()]
+    const queryKey = getSearchKey(query)
+    const codeMatch = results.find(({ product }) => getSearchKey(product.code) === queryKey)
+    return codeMatch ? [codeMatch] : results
 }
 
 /** Returns the codes of the products that can hold the part. */

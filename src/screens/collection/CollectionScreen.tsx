@@ -1,14 +1,14 @@
 import Button from '@ripline/components/atoms/Button'
 import FloatingButton from '@ripline/components/atoms/FloatingButton'
-import IconButton from '@ripline/components/atoms/IconButton'
 import EmptyState from '@ripline/components/molecules/EmptyState'
 import OptionSheet, { type SheetOption } from '@ripline/components/molecules/OptionSheet'
 import Screen from '@ripline/components/molecules/Screen'
 import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
 import SkeletonRows from '@ripline/components/molecules/SkeletonRows'
+import SortButton from '@ripline/components/molecules/SortButton'
+import CollectionBanner from '@ripline/components/organisms/collection/CollectionBanner'
 import CollectionList from '@ripline/components/organisms/collection/CollectionList'
 import CollectionToolbar from '@ripline/components/organisms/collection/CollectionToolbar'
-import OfflineBanner from '@ripline/components/organisms/OfflineBanner'
 import type { CollectionSort } from '@ripline/domain/collection/collectionList'
 import { useCollectionQuery } from '@ripline/hooks/collection/useCollectionQuery'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
@@ -49,12 +49,11 @@ export default function CollectionScreen({ navigation }: HomeScreenProps<'Collec
     const query = useCollectionQuery()
     const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning)
     const refreshProps = usePullToRefresh()
-    const sortSheet = useDisclosure()
     const addSheet = useDisclosure()
     const frameProps = {
         title: 'Collection',
         navigationButton: 'menu',
-        banner: <OfflineBanner />,
+        banner: <CollectionBanner />,
     } as const
 
     if (query.entries.length === 0) {
@@ -88,19 +87,18 @@ export default function CollectionScreen({ navigation }: HomeScreenProps<'Collec
     return (
         <Screen
             {...frameProps}
-            actions={<IconButton icon="sort" label="Sort parts" onPress={sortSheet.open} />}
+            actions={
+                <SortButton
+                    label="Sort"
+                    options={SORT_OPTIONS}
+                    value={query.sort}
+                    onChange={query.setSort}
+                />
+            }
             toolbar={<CollectionToolbar query={query} />}
         >
             <CollectionList query={query} />
             <FloatingButton label="Add parts" onPress={addSheet.open} />
-            <OptionSheet
-                visible={sortSheet.isOpen}
-                title="Sort by"
-                options={SORT_OPTIONS}
-                selectedValue={query.sort}
-                onSelect={query.setSort}
-                onClose={sortSheet.close}
-            />
             <OptionSheet
                 visible={addSheet.isOpen}
                 title="Add parts"

@@ -1,13 +1,12 @@
 import { useState } from 'react'
 
-import EmptyState from '@ripline/components/molecules/EmptyState'
-import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
+import DeletedRecordScreen from '@ripline/components/molecules/DeletedRecordScreen'
 import OwnedPartEditor from '@ripline/components/organisms/collection/OwnedPartEditor'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { selectCollectionPartsById } from '@ripline/store/collection/collectionSelectors'
 import type { RootScreenProps } from '@ripline/types/navigation'
 
-export default function OwnedPartScreen({ navigation, route }: RootScreenProps<'OwnedPart'>) {
+export default function OwnedPartScreen({ route }: RootScreenProps<'OwnedPart'>) {
     const currentPart = useAppSelector(selectCollectionPartsById).get(route.params.ownedPartId)
     // Keeps the editor and its typed text when a sync deletes the part.
     const [lastKnownPart, setLastKnownPart] = useState(currentPart)
@@ -17,16 +16,11 @@ export default function OwnedPartScreen({ navigation, route }: RootScreenProps<'
 
     if (!lastKnownPart) {
         return (
-            <ScrollScreen title="Your part" navigationButton="back">
-                <EmptyState
-                    icon="trash-can-outline"
-                    iconColor="textMuted"
-                    title="Part deleted"
-                    message="It is no longer in your collection."
-                    secondaryAction={{ label: 'Go back', onPress: navigation.goBack }}
-                />
-            </ScrollScreen>
+            <DeletedRecordScreen
+                title="Part deleted"
+                message="It is no longer in your collection."
+            />
         )
     }
-    return <OwnedPartEditor key={lastKnownPart.id} part={lastKnownPart} isDeleted={!currentPart} />
+    return <OwnedPartEditor part={lastKnownPart} isDeleted={!currentPart} />
 }

@@ -7,7 +7,7 @@ import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
 import Section from '@ripline/components/molecules/Section'
 import SeriesProgressRow from '@ripline/components/organisms/collection/SeriesProgressRow'
 import type { SeriesProgress } from '@ripline/domain/collection/seriesProgress'
-import { formatInteger } from '@ripline/domain/format'
+import { formatInteger, joinDetails } from '@ripline/domain/format'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { selectSeriesProgress } from '@ripline/store/collection/collectionSelectors'
 import type { RootScreenProps } from '@ripline/types/navigation'
@@ -39,11 +39,11 @@ export default function SeriesProgressScreen({ navigation }: RootScreenProps<'Se
                 key={progress.key}
                 isFirst={index === 0}
                 progress={progress}
-                subtitle={
-                    missingCount > 0
-                        ? `See the ${formatInteger(missingCount)} you are missing`
-                        : 'Complete'
-                }
+                title={progress.name}
+                subtitle={joinDetails([
+                    formatTotalProgress([progress]),
+                    missingCount > 0 ? `${formatInteger(missingCount)} missing` : 'Complete',
+                ])}
                 onPress={openSeries}
             />
         )

@@ -24,6 +24,11 @@ export const selectCollectionPartsById = createSelector(selectCollectionParts, p
     indexById(parts),
 )
 
+/** True when an owned part refers to a catalogue part that this phone has not cached. */
+export const selectHasUnresolvedParts = createSelector(selectCollectionParts, parts =>
+    parts.some(({ ownedPart, catalogPart }) => ownedPart.catalogPartId !== null && !catalogPart),
+)
+
 /** Two offline phones can each add the same part, so the quantities of its entries are summed. */
 export const selectOwnedQuantities = createSelector(selectOwnedParts, ownedParts => {
     const quantitiesByCatalogPartId = new Map<string, number>()

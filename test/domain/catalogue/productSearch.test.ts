@@ -20,6 +20,15 @@ it.each(['BX-23', 'bx23', ' bx 23 ', 'phoenix wing', 'Soar Phoenix'])(
     },
 )
 
+it('returns only the product of a whole code', () => {
+    const products = [{ ...TEST_PRODUCTS[0], code: 'BX-36' }, TEST_PRODUCTS[0]]
+    const ratchetIndex = createProductSearchIndex(products, indexById(SAMPLE_CATALOG_PARTS))
+
+    expect(searchProducts(ratchetIndex, 'bx 36').map(({ product }) => product.code)).toEqual([
+        'BX-36',
+    ])
+})
+
 it('puts every top of a set in one box', () => {
     const [result] = searchProducts(index, 'dual pack')
 

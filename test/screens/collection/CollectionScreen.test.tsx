@@ -68,6 +68,14 @@ describe('the list', () => {
         expect(screen.queryByText('Ball')).toBeNull()
     })
 
+    it('explains parts that the cached catalogue lacks', async () => {
+        await openCollection({ ownedParts: [ball] }, [])
+
+        expect(
+            screen.getByText('Part names appear once the Catalogue has downloaded.'),
+        ).toBeOnTheScreen()
+    })
+
     it('keeps showing an owned part that has been retired', async () => {
         const retiredPart = catalogPartFactory.build({
             name: 'Recalled',
@@ -153,7 +161,7 @@ describe('adding', () => {
         const phone = await openCollection({})
         await press('Add by product')
         fireEvent.changeText(screen.getByLabelText(/^Code or name/), 'BX-23')
-        await press(/^Phoenix Wing 9-60GF/)
+        await press('BX-23 Phoenix Wing 9-60GF')
 
         fireEvent(screen.getByLabelText('Also add as a combo'), 'valueChange', true)
         await press('Add 3 parts')
@@ -174,8 +182,8 @@ describe('series progress', () => {
     beforeEach(async () => {
         const ownedParts = [ownedPartFactory.build({ catalogPartId: ownedPart.id, quantity: 5 })]
         await openCollection({ ownedParts }, [ownedPart, missingPart, otherSeriesPart])
-        await press(/1 of 2 Basic Line parts/)
-        await press(/1 of 2 Basic Line parts/)
+        await press('1 of 2 Basic Line parts')
+        await press('1 of 2 · 1 missing')
     })
 
     it('leads to the missing parts of the series', () => {

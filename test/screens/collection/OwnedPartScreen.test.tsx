@@ -70,6 +70,16 @@ describe('an owned part', () => {
         expect(screen.getByText('Discard changes?')).toBeOnTheScreen()
     })
 
+    it('keeps typed notes after a visit to its catalogue entry', async () => {
+        await openScreen({ ownedParts: [ball] }, /^Ball/)
+        await typeText('Notes', 'Typed here')
+        await press('Ball, open in the Catalogue')
+
+        await press('Edit')
+
+        expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Typed here')
+    })
+
     it('is deleted by a tap', async () => {
         await openScreen({ ownedParts: [ball] }, /^Ball/)
 

@@ -36,7 +36,7 @@ export default function CatalogueBrowser({
     return (
         <Screen
             {...headerProps}
-            actions={<IconButton icon="sort" label="Sort parts" onPress={sortSheet.open} />}
+            actions={<IconButton icon="sort" label="Sort" onPress={sortSheet.open} />}
             banner={<OfflineBanner />}
             toolbar={<CatalogueToolbar query={query} onOpenFilters={filterSheet.open} />}
             footer={footer}

@@ -73,7 +73,7 @@ export default function CatalogueSortSheet({
     return (
         <OptionSheet
             {...sheetProps}
-            title="Sort by"
+            title="Sort"
             options={ATTRIBUTE_OPTIONS}
             selectedValue={sort.attribute}
             onSelect={selectAttribute}

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 import { View } from 'react-native'
 
-import Badge from '@ripline/components/atoms/Badge'
 import Icon from '@ripline/components/atoms/Icon'
 import SyncMark from '@ripline/components/atoms/SyncMark'
 import PartPicture from '@ripline/components/molecules/PartPicture'
@@ -28,7 +27,6 @@ function CollectionPartRow({ entry, onDelete, ...position }: CollectionPartRowPr
             title={entry.name}
             badge={
                 <>
-                    {ownedPart.catalogPartId === null && <Badge label="Custom" />}
                     {ownedPart.notes !== '' && (
                         <View accessible role="img" aria-label="Has notes">
                             <Icon name="note-text-outline" size={16} />
@@ -38,6 +36,7 @@ function CollectionPartRow({ entry, onDelete, ...position }: CollectionPartRowPr
                 </>
             }
             subtitle={joinDetails([
+                ownedPart.catalogPartId === null && 'Custom',
                 entry.series,
                 entry.weightG !== null && formatWeight(entry.weightG),
                 comboCount > 0 && `in ${formatCount(comboCount, 'combo')}`,

@@ -54,7 +54,7 @@ export default function ProductContentsSheet({
     return (
         <BottomSheet
             visible
-            title={`In ${contents.product.code}`}
+            title={`Inside ${contents.product.code}`}
             onClose={onClose}
             footer={
                 <>

@@ -1,7 +1,6 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import Badge from '@ripline/components/atoms/Badge'
 import Card from '@ripline/components/atoms/Card'
 import IconTile from '@ripline/components/atoms/IconTile'
 import ListRow from '@ripline/components/molecules/ListRow'
@@ -31,7 +30,7 @@ function describeContents(contents: BoxContents): string {
 /** A Random Booster lists its possible tops in place, so that choosing one costs no extra tap. */
 function ProductResultCard({ result, onPick }: ProductResultCardProps) {
     const { product, productName, possibleContents } = result
-    const codeBadge = <Badge label={product.code} color="info" />
+    const productTitle = `${product.code} ${productName}`
     return (
         <Card padded={false} style={styles.card}>
             {product.isRandomBooster && (
@@ -42,8 +41,7 @@ function ProductResultCard({ result, onPick }: ProductResultCardProps) {
                             <IconTile icon="help" color="weight" />
                         </View>
                     }
-                    title={productName}
-                    badge={codeBadge}
+                    title={productTitle}
                     subtitle="Which top did it hold?"
                 />
             )}
@@ -58,9 +56,8 @@ function ProductResultCard({ result, onPick }: ProductResultCardProps) {
                         title={
                             product.isRandomBooster
                                 ? joinDetails(contents.tops.map(top => top.name))
-                                : productName
+                                : productTitle
                         }
-                        badge={!product.isRandomBooster && codeBadge}
                         subtitle={describeContents(contents)}
                         onPress={() => onPick(contents)}
                     />

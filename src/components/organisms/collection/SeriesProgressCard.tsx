@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import maxBy from 'lodash/maxBy'
 
+import { formatSeriesProgress } from '@ripline/domain/collection/seriesProgress'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { selectSeriesProgress } from '@ripline/store/collection/collectionSelectors'
 
@@ -18,7 +19,8 @@ export default function SeriesProgressCard() {
             isFirst
             isLast
             progress={progress}
-            subtitle="See your progress in every series"
+            title={formatSeriesProgress(progress)}
+            subtitle="Progress in every series"
             onPress={() => navigation.navigate('SeriesProgress')}
         />
     )

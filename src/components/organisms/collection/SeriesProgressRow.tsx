@@ -9,7 +9,7 @@ import {
 import { formatPercent } from '@ripline/domain/format'
 
 interface SeriesProgressRowProps
-    extends Pick<ListRowProps, 'subtitle' | 'isFirst' | 'isLast' | 'onPress'> {
+    extends Pick<ListRowProps, 'title' | 'subtitle' | 'isFirst' | 'isLast' | 'onPress'> {
     progress: SeriesProgress
 }
 
@@ -22,7 +22,6 @@ export default function SeriesProgressRow({ progress, ...rowProps }: SeriesProgr
         <ListRow
             {...rowProps}
             chevron
-            title={formatSeriesProgress(progress)}
             leading={
                 <ProgressRing
                     size={52}

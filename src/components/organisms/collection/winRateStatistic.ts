@@ -1,4 +1,5 @@
 import type { StatisticProps } from '@ripline/components/molecules/Statistic'
+import { getRecordColor } from '@ripline/components/organisms/analysis/recordDisplay'
 import { formatPercent } from '@ripline/domain/format'
 import {
     calculateWinRate,
@@ -11,6 +12,6 @@ export function getWinRateStatistic(resultCounts: ResultCounts): StatisticProps 
     return {
         label: isUncertain ? 'Win rate · Few matches' : 'Win rate',
         value: formatPercent(calculateWinRate(resultCounts)),
-        color: !isUncertain && resultCounts.winCount > resultCounts.lossCount ? 'win' : 'text',
+        color: isUncertain ? 'text' : getRecordColor(resultCounts),
     }
 }
