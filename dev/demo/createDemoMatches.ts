@@ -73,7 +73,7 @@ function createMatch(
         opponentId: opponent.id,
         myComboId: isDeckMatch ? null : myDeck[0]!.id,
         isComboDeleted: false,
-        opponentComboText: opponentDeck[0]!,
+        opponentComboText: isDeckMatch ? '' : opponentDeck[0]!,
         targetPoints: isResultOnly ? null : targetPoints,
         battles: isResultOnly ? [] : battles,
         notes: faker.datatype.boolean(0.25)

@@ -12,6 +12,8 @@ interface SelectFieldProps {
     placeholder?: string
     /** Set to null to give the value the full width. */
     icon?: IconName | null
+    /** The most lines that the value may take. */
+    lineCount?: number
     error?: string
     hint?: string
     disabled?: boolean
@@ -25,6 +27,7 @@ export default function SelectField({
     value,
     placeholder = 'Choose',
     icon = 'chevron-down',
+    lineCount = 2,
     disabled,
     onPress,
     ...frameProps
@@ -45,7 +48,7 @@ export default function SelectField({
                     <Text
                         variant={value ? 'rowTitle' : 'body'}
                         color={value ? 'text' : 'textMuted'}
-                        numberOfLines={2}
+                        numberOfLines={lineCount}
                     >
                         {text}
                     </Text>

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 
-import EmptyState from '@ripline/components/molecules/EmptyState'
+import DeletedRecordScreen from '@ripline/components/molecules/DeletedRecordScreen'
 import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
 import MatchEditor from '@ripline/components/organisms/matches/MatchEditor'
 import ResumePrompt from '@ripline/components/organisms/matches/ResumePrompt'
@@ -14,7 +14,7 @@ import { selectRecordById } from '@ripline/store/userData/userDataSelectors'
 import type { RootScreenProps } from '@ripline/types/navigation'
 
 /** Decides once which match the editor holds, so that a later sync cannot replace typed values. */
-export default function MatchEditorScreen({ navigation, route }: RootScreenProps<'MatchEditor'>) {
+export default function MatchEditorScreen({ route }: RootScreenProps<'MatchEditor'>) {
     const { matchId, opponentId, shouldResume } = route.params ?? {}
     const dispatch = useAppDispatch()
     const save = useSave()
@@ -43,18 +43,17 @@ export default function MatchEditorScreen({ navigation, route }: RootScreenProps
     if (options) {
         return <MatchEditor {...options} />
     }
+    if (matchId) {
+        return (
+            <DeletedRecordScreen
+                title="Match deleted"
+                message="This match is no longer in your notebook."
+            />
+        )
+    }
     return (
-        <ScrollScreen title={matchId ? 'Edit match' : 'New match'} navigationButton="close">
-            {matchId && (
-                <EmptyState
-                    icon="trash-can-outline"
-                    iconColor="textMuted"
-                    title="Match deleted"
-                    message="This match is no longer in your notebook."
-                    secondaryAction={{ label: 'Go back', onPress: navigation.goBack }}
-                />
-            )}
-            {!matchId && unfinishedMatch && (
+        <ScrollScreen title="New match" navigationButton="close">
+            {unfinishedMatch && (
                 <ResumePrompt
                     draft={unfinishedMatch}
                     onResume={() => setOptions({ mode: 'resume', initialDraft: unfinishedMatch })}

@@ -43,6 +43,7 @@ export default function BattleComboFields({ combos, onChange }: BattleComboField
                 label="My combo"
                 value={combos.myComboId && getComboLabel(combosById, combos.myComboId)}
                 icon={null}
+                lineCount={1}
                 onPress={myPicker.open}
                 style={styles.field}
             />
@@ -50,6 +51,7 @@ export default function BattleComboFields({ combos, onChange }: BattleComboField
                 label="Their combo"
                 value={combos.opponentComboText}
                 icon={null}
+                lineCount={1}
                 onPress={theirPicker.open}
                 style={styles.field}
             />

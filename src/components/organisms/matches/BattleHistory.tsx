@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import Button from '@ripline/components/atoms/Button'
 import Chip from '@ripline/components/atoms/Chip'
@@ -25,9 +25,6 @@ interface BattleHistoryProps {
     layout: 'chips' | 'rows'
 }
 
-// The height of a chip row, so that the finish buttons do not move after the first battle.
-const PLACEHOLDER_STYLE = { minHeight: sizes.touchTarget - spacing.sm }
-
 const renderBadge = ({ winner }: Battle, small: boolean) => (
     <ResultBadge small={small} result={winner === 'me' ? 'win' : 'loss'} />
 )
@@ -46,7 +43,7 @@ export default function BattleHistory({ layout }: BattleHistoryProps) {
     return (
         <Section title="Battles">
             {battles.length === 0 && (
-                <Text variant="secondary" style={PLACEHOLDER_STYLE}>
+                <Text variant="secondary" style={styles.hint}>
                     After each battle, tap its finish under the winner.
                 </Text>
             )}
@@ -98,3 +95,8 @@ export default function BattleHistory({ layout }: BattleHistoryProps) {
         </Section>
     )
 }
+
+const styles = StyleSheet.create({
+    // The height of a chip row, so that the finish buttons do not move after the first battle.
+    hint: { minHeight: sizes.touchTarget - spacing.sm },
+})

@@ -38,6 +38,7 @@ export default function BattleScoring({ onClose }: BattleScoringProps) {
     const { battles, targetPoints } = draft
     const isDecided = isMatchDecided(battles, targetPoints)
     const score = calculateScore(battles)
+    const isWon = getResultFromScore(score) === 'win'
 
     // The phone lies on the table for the length of a battle.
     useEffect(() => {
@@ -77,15 +78,11 @@ export default function BattleScoring({ onClose }: BattleScoringProps) {
                 onChangeTarget={points => editDraft(() => ({ targetPoints: points }))}
             />
             {isDecided ? (
-                getResultFromScore(score) === 'win' ? (
-                    <Banner
-                        tone="success"
-                        icon="trophy"
-                        message={`You won ${formatScore(score)}`}
-                    />
-                ) : (
-                    <Banner icon="flag-checkered" message={`You lost ${formatScore(score)}`} />
-                )
+                <Banner
+                    tone={isWon ? 'success' : 'info'}
+                    icon={isWon ? 'trophy' : 'flag-checkered'}
+                    message={`You ${isWon ? 'won' : 'lost'} ${formatScore(score)}`}
+                />
             ) : (
                 <>
                     <BattleComboFields

@@ -54,7 +54,13 @@ export default function MatchForm({ isNew, actions, onOpenBattles }: MatchFormPr
             title={isNew ? 'New match' : 'Edit match'}
             navigationButton="close"
             actions={
-                !isNew && (
+                isNew ? (
+                    <IconButton
+                        icon="scoreboard-outline"
+                        label="Open scoreboard"
+                        onPress={onOpenBattles}
+                    />
+                ) : (
                     <IconButton
                         icon="trash-can-outline"
                         label="Delete match"

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { type ReactElement, useEffect, useMemo, useRef } from 'react'
+import { FlashList } from '@shopify/flash-list'
+import { type ReactElement, useMemo } from 'react'
 
 import { listContentStyles } from '@ripline/components/molecules/Screen'
 import SectionHeader from '@ripline/components/molecules/SectionHeader'
@@ -9,6 +9,7 @@ import type { MatchFilters } from '@ripline/domain/matches/matchFilters'
 import { buildMatchListItems, type MatchListItem } from '@ripline/domain/matches/matchGroups'
 import { formatResultCounts } from '@ripline/domain/matches/resultCounts'
 import { usePullToRefresh } from '@ripline/hooks/usePullToRefresh'
+import { useScrollReset } from '@ripline/hooks/useScrollReset'
 import type { Local, Match } from '@ripline/types/records'
 
 import MatchRow from './MatchRow'
@@ -23,19 +24,11 @@ interface MatchListProps {
     emptyState: ReactElement
 }
 
-// New matches and search results arrive at the top, where an anchored row would hide them.
-const SCROLL_ANCHORING = { disabled: true }
-
 /** Matches grouped by day and event, each group with its record. */
 export default function MatchList({ matches, filters, query, header, emptyState }: MatchListProps) {
     const items = useMemo(() => buildMatchListItems(matches), [matches])
     const pullToRefresh = usePullToRefresh()
-    const listRef = useRef<FlashListRef<MatchListItem>>(null)
-
-    useEffect(() => {
-        listRef.current?.scrollToOffset({ offset: 0, animated: false })
-    }, [filters, query])
-
+    const scrollReset = useScrollReset<MatchListItem>([filters, query])
     const renderItem = ({ item }: { item: MatchListItem }) =>
         item.type === 'header' ? (
             <SectionHeader
@@ -52,17 +45,16 @@ export default function MatchList({ matches, filters, query, header, emptyState 
         )
     return (
         <FlashList
-            ref={listRef}
             data={items}
             keyExtractor={item => item.key}
             getItemType={item => item.type}
             renderItem={renderItem}
             ListHeaderComponent={header}
             ListEmptyComponent={emptyState}
-            maintainVisibleContentPosition={SCROLL_ANCHORING}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             contentContainerStyle={listContentStyles.withFloatingButton}
+            {...scrollReset}
             {...pullToRefresh}
         />
     )

@@ -33,8 +33,10 @@ function MatchSummaryCard({ matches, comboId }: MatchSummaryCardProps) {
     return (
         <Card style={styles.card}>
             <View style={styles.row}>
-                <Statistic label="Win rate" value={formatPercent(calculateWinRate(counts))} />
-                <Statistic label="Record" value={formatResultCounts(counts)} />
+                <View style={styles.figures}>
+                    <Statistic label="Win rate" value={formatPercent(calculateWinRate(counts))} />
+                    <Statistic label="Record" value={formatResultCounts(counts)} />
+                </View>
                 <RecentForm results={getRecentForm(matches)} />
             </View>
             {footnote !== '' && <Text variant="secondary">{footnote}</Text>}
@@ -44,6 +46,7 @@ function MatchSummaryCard({ matches, comboId }: MatchSummaryCardProps) {
 
 const styles = StyleSheet.create({
     card: { gap: spacing.sm },
+    figures: { flexDirection: 'row', gap: spacing.xl },
     row: {
         flexDirection: 'row',
         flexWrap: 'wrap',

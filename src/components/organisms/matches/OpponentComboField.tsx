@@ -7,7 +7,6 @@ import SelectField from '@ripline/components/molecules/SelectField'
 import { LIMITS } from '@ripline/domain/limits.generated'
 import { listOpponentComboTexts } from '@ripline/domain/matches/battleCombos'
 import { setMatchCombos } from '@ripline/domain/matches/draftEdits'
-import { getLabelKey } from '@ripline/domain/text'
 import { useMatchDraft } from '@ripline/hooks/matches/useMatchDraft'
 import { useOpponentComboSuggestions } from '@ripline/hooks/matches/useOpponentComboSuggestions'
 
@@ -22,13 +21,9 @@ export default function OpponentComboField({ onOpenBattles }: OpponentComboField
     const typedText = draft.opponentComboText
     const suggestCombos = useOpponentComboSuggestions(draft.opponentId)
     const suggestions = useMemo(() => {
-        // While the text is one of the played combos, the others stay one tap away.
-        const playedCombos = suggestCombos('')
-        const isPlayedCombo = playedCombos.some(({ text }) => text === typedText)
-        return (isPlayedCombo ? playedCombos : suggestCombos(typedText)).slice(
-            0,
-            MAX_SUGGESTION_COUNT,
-        )
+        const candidates = suggestCombos(typedText)
+        const isSuggestionTaken = candidates.some(({ text }) => text === typedText)
+        return isSuggestionTaken ? [] : candidates.slice(0, MAX_SUGGESTION_COUNT)
     }, [suggestCombos, typedText])
     const setText = (opponentComboText: string) =>
         editDraft(current => setMatchCombos(current, { opponentComboText }))
@@ -58,14 +53,12 @@ export default function OpponentComboField({ onOpenBattles }: OpponentComboField
                 onChangeText={setText}
             />
             {suggestions.length > 0 && (
-                <ChipRow>
+                <ChipRow key={typedText}>
                     {suggestions.map(({ text }) => (
                         <Chip
                             key={text}
-                            variant="choice"
                             label={text}
-                            accessibilityLabel={`Against ${text}`}
-                            selected={getLabelKey(text) === getLabelKey(typedText)}
+                            accessibilityLabel={`Use ${text}`}
                             onPress={() => setText(text)}
                         />
                     ))}

@@ -1,6 +1,6 @@
 import Chip from '@ripline/components/atoms/Chip'
 import ChipRow from '@ripline/components/atoms/ChipRow'
-import Text from '@ripline/components/atoms/Text'
+import FieldError from '@ripline/components/atoms/FieldError'
 import Section from '@ripline/components/molecules/Section'
 import { formatHeadToHead } from '@ripline/domain/matches/matchLabels'
 import { useMatchDraft } from '@ripline/hooks/matches/useMatchDraft'
@@ -46,16 +46,7 @@ export default function OpponentSection() {
                     <Chip icon="plus" label="Add an opponent" onPress={picker.open} />
                 </ChipRow>
             )}
-            {errors.opponentId && (
-                <Text
-                    role="alert"
-                    accessibilityLiveRegion="polite"
-                    variant="secondary"
-                    color="error"
-                >
-                    {errors.opponentId.message}
-                </Text>
-            )}
+            <FieldError message={errors.opponentId?.message} />
             <OpponentPickerSheet
                 visible={picker.isOpen}
                 onPick={pickOpponent}

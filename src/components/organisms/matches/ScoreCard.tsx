@@ -2,9 +2,9 @@ import isEqual from 'lodash/isEqual'
 import { StyleSheet } from 'react-native'
 
 import Card from '@ripline/components/atoms/Card'
+import FieldError from '@ripline/components/atoms/FieldError'
 import { RESULT_LABELS } from '@ripline/components/atoms/ResultBadge'
 import SegmentedControl from '@ripline/components/atoms/SegmentedControl'
-import Text from '@ripline/components/atoms/Text'
 import Banner from '@ripline/components/molecules/Banner'
 import { calculateScore } from '@ripline/domain/matches/battleScoring'
 import { findContradictedResult, getDraftResult } from '@ripline/domain/matches/matchDraft'
@@ -38,16 +38,7 @@ export default function ScoreCard() {
                 value={getDraftResult(draft)}
                 onChange={chosenResult => editDraft(() => ({ chosenResult }))}
             />
-            {errors.chosenResult && (
-                <Text
-                    role="alert"
-                    accessibilityLiveRegion="polite"
-                    variant="secondary"
-                    color="error"
-                >
-                    {errors.chosenResult.message}
-                </Text>
-            )}
+            <FieldError message={errors.chosenResult?.message} />
             <PointsPicker
                 label="My score"
                 playerName="Me"
@@ -65,7 +56,7 @@ export default function ScoreCard() {
                     tone="warning"
                     message={`${formatScore(
                         draft,
-                    )} would be a ${contradictedResult}. You can still save, as for a forfeit.`}
+                    )} would be a ${contradictedResult}. Keep the result if it was a forfeit.`}
                     action={{
                         label: 'Follow score',
                         onPress: () => editDraft(() => ({ chosenResult: null })),

@@ -1,0 +1,14 @@
+import Text from './Text'
+
+interface FieldErrorProps {
+    message: string | undefined
+}
+
+/** The error of a control that has no `FieldFrame`. Renders nothing without a message. */
+export default function FieldError({ message }: FieldErrorProps) {
+    return message ? (
+        <Text role="alert" accessibilityLiveRegion="polite" variant="secondary" color="error">
+            {message}
+        </Text>
+    ) : null
+}
