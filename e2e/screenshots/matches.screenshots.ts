@@ -80,7 +80,8 @@ test('editor', async ({ account, phone, page, capture }) => {
 
     await getButton(page, /^Leo Martins/).click()
     await getRadio(page, 'Phoenix Rush').click()
-    await getRadio(page, 'Against Dran Buster 1-60LF').click()
+    await capture('editor-suggestions')
+    await getButton(page, 'Use Dran Buster 1-60LF').click()
     await pickScore(page, 4, 1)
     await capture('editor')
 
