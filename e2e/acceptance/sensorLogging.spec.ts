@@ -64,7 +64,7 @@ test('ends the session in the background', async ({ account, phone, page }) => {
     await phone.setBackground(true)
     await phone.setBackground(false)
 
-    await expect(page.getByText('because Ripline went to the background')).toBeVisible()
+    await expect(page.getByText('Ripline went to the background')).toBeVisible()
     await expect(page.getByRole('group', { name: 'Launch 1: 8,100 RPM' })).toBeVisible()
     await expect(page.getByRole('group', { name: 'Launch 2: 8,300 RPM' })).toBeVisible()
     expect(await phone.sensor.getState()).toMatchObject({ isConnected: false })

@@ -134,4 +134,6 @@ test('manual entry', async ({ account, phone, page, capture }) => {
     await click(page, 'Save launch')
     await expect(page.getByText('Enter a speed from 1 to 30,000 RPM')).toBeVisible()
     await capture('manual-errors')
+    await click(page, /^Date and time/)
+    await capture('manual-date')
 })

@@ -6,7 +6,7 @@ import IconButton from '@ripline/components/atoms/IconButton'
 import Text from '@ripline/components/atoms/Text'
 import { formatInteger } from '@ripline/domain/format'
 import { countCodePoints } from '@ripline/domain/text'
-import { createStylesHook, fonts, spacing, useTheme } from '@ripline/theme'
+import { createStylesHook, fonts, spacing, typography, useTheme } from '@ripline/theme'
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
     ref?: Ref<TextInput>
@@ -20,6 +20,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLengt
     unit?: string
     /** Gives a multiline field the room of a screen's only field. */
     tall?: boolean
+    /** Sets the value as the screen's one large number. */
+    headline?: boolean
     trailing?: ReactNode
     style?: StyleProp<ViewStyle>
 }
@@ -40,6 +42,7 @@ export default function TextField({
     characterLimit,
     unit,
     tall = false,
+    headline = false,
     trailing,
     style,
     secureTextEntry = false,
@@ -79,6 +82,7 @@ export default function TextField({
                         inputProps.value === '' && styles.emptyInput,
                         inputProps.multiline && styles.multilineInput,
                         tall && styles.tallInput,
+                        headline && styles.headlineInput,
                     ]}
                     {...inputProps}
                 />
@@ -124,5 +128,6 @@ const useStyles = createStylesHook(({ colors }) => ({
         textAlignVertical: 'top',
     },
     tallInput: { minHeight: 220 },
+    headlineInput: { fontFamily: fonts.display, fontSize: typography.headline.fontSize },
     unit: { paddingRight: FIELD_PADDING },
 }))

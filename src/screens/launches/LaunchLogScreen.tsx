@@ -81,7 +81,7 @@ export default function LaunchLogScreen({ navigation, route }: HomeScreenProps<'
         ) : (
             <EmptyState
                 title="No launches yet"
-                message="Connect your launcher sensor, or enter a speed by hand, to see your trend and personal best."
+                message="Connect your sensor or enter a speed to see your trend and personal best."
             />
         )
         return (

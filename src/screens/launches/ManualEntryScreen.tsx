@@ -1,7 +1,7 @@
 import { Controller, useForm, useWatch } from 'react-hook-form'
+import { StyleSheet, View } from 'react-native'
 
 import Button from '@ripline/components/atoms/Button'
-import ButtonRow from '@ripline/components/atoms/ButtonRow'
 import ConfirmDialog from '@ripline/components/molecules/ConfirmDialog'
 import DateField from '@ripline/components/molecules/DateField'
 import FormTextField from '@ripline/components/molecules/FormTextField'
@@ -23,6 +23,7 @@ import { useDisclosure } from '@ripline/hooks/useDisclosure'
 import { useSingleSubmit } from '@ripline/hooks/useSingleSubmit'
 import { selectAssembledCombosById } from '@ripline/store/combos/comboSelectors'
 import { selectLastUsedComboId } from '@ripline/store/launches/launchSelectors'
+import { spacing } from '@ripline/theme'
 import type { RootScreenProps } from '@ripline/types/navigation'
 
 export default function ManualEntryScreen({ navigation, route }: RootScreenProps<'ManualEntry'>) {
@@ -65,14 +66,19 @@ export default function ManualEntryScreen({ navigation, route }: RootScreenProps
             title="Manual entry"
             navigationButton="close"
             footer={
-                <ButtonRow>
+                <View style={styles.buttons}>
                     <Button
                         variant="secondary"
                         label="Save and add another"
                         onPress={() => submit(false)}
+                        style={styles.button}
                     />
-                    <Button label="Save launch" onPress={() => submit(true)} />
-                </ButtonRow>
+                    <Button
+                        label="Save launch"
+                        onPress={() => submit(true)}
+                        style={styles.saveButton}
+                    />
+                </View>
             }
         >
             <FormTextField
@@ -80,6 +86,7 @@ export default function ManualEntryScreen({ navigation, route }: RootScreenProps
                 name="rpmText"
                 rules={{ validate: validateRpmText }}
                 label="Spin speed"
+                headline
                 unit="RPM"
                 hint={`From ${RPM_RANGE_TEXT}`}
                 autoFocus
@@ -135,3 +142,10 @@ export default function ManualEntryScreen({ navigation, route }: RootScreenProps
         </ScrollScreen>
     )
 }
+
+// Unlike in a `ButtonRow`, the widths follow the labels, which keeps the longer one on one line.
+const styles = StyleSheet.create({
+    buttons: { flexDirection: 'row', gap: spacing.md },
+    button: { flexGrow: 1, flexShrink: 1 },
+    saveButton: { flexGrow: 1 },
+})

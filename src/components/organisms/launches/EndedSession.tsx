@@ -28,8 +28,8 @@ interface EndedSessionProps {
 
 const REASON_MESSAGES: Record<SessionEndReason, string> = {
     requested: 'The sensor is disconnected.',
-    background: 'The session ended because Ripline went to the background.',
-    connectionLost: 'The session ended because the connection to the sensor was lost.',
+    background: 'Ripline went to the background, which disconnects the sensor.',
+    connectionLost: 'The connection to the sensor was lost.',
 }
 
 /** Summarises every session of the connection that ended. */
@@ -51,13 +51,11 @@ export default function EndedSession({ reason, onConnectAgain, onDone }: EndedSe
         .reverse()
     const hasLaunches = allLaunches.length > 0
     const hasNewBest = sections.some(({ entries }) => entries.some(entry => entry.isNewBest))
-    const message = [
-        REASON_MESSAGES[reason],
-        hasLaunches && `${formatLaunchCount(allLaunches.length)} saved.`,
-        ignoredCount > 0 && `${formatCount(ignoredCount, 'ignored reading')}.`,
-    ]
-        .filter(Boolean)
-        .join(' ')
+    const counts = joinDetails([
+        hasLaunches && `${formatLaunchCount(allLaunches.length)} saved`,
+        ignoredCount > 0 && formatCount(ignoredCount, 'ignored reading'),
+    ])
+    const message = `${REASON_MESSAGES[reason]}\n${counts}`.trim()
 
     const screenProps = {
         title: 'Session ended',

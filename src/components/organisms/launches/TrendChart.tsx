@@ -11,7 +11,7 @@ import {
     describeTrend,
     getTimeFractions,
 } from '@ripline/domain/launches/trendAxes'
-import { createStylesHook, typography, useTheme } from '@ripline/theme'
+import { createStylesHook, spacing, typography, useTheme } from '@ripline/theme'
 
 interface TrendChartProps {
     /** At least one, oldest first. */
@@ -47,6 +47,7 @@ export default function TrendChart({
         x: (fractions[index] ?? 0) * (plotWidth - 2 * PLOT_INSET),
     }))
     const lineSpan = (plottedPoints.at(-1)?.x ?? 0) - (plottedPoints[0]?.x ?? 0)
+    const cursorX = plottedPoints.find(({ point }) => point === touchedPoint)?.x
     const highlightedPoint = touchedPoint ?? points.at(-1)
     const trackTouch = ({ nativeEvent: { locationX } }: GestureResponderEvent) =>
         onTouchPoint(minBy(plottedPoints, ({ x }) => Math.abs(x + PLOT_INSET - locationX))?.point)
@@ -55,6 +56,11 @@ export default function TrendChart({
     return (
         <View accessible role="img" aria-label={describeTrend(points, meanRpm)}>
             <View style={styles.plot}>
+                {cursorX !== undefined && (
+                    <View
+                        style={[styles.cursor, { left: axisLabelWidth + PLOT_INSET + cursorX }]}
+                    />
+                )}
                 {plotWidth > 0 && (
                     <LineChart
                         areaChart={lineSpan > 0}
@@ -66,9 +72,6 @@ export default function TrendChart({
                                 point !== highlightedPoint &&
                                 points.length > MAX_DOTTED_POINT_COUNT,
                             dataPointRadius: point === highlightedPoint ? 5 : 3,
-                            showVerticalLine: point === touchedPoint,
-                            verticalLineColor: colors.textMuted,
-                            verticalLineThickness: 1,
                         }))}
                         xScale={1}
                         xOffset={0}
@@ -77,7 +80,9 @@ export default function TrendChart({
                         width={plotWidth}
                         height={PLOT_HEIGHT}
                         initialSpacing={PLOT_INSET}
-                        endSpacing={0}
+                        endSpacing={PLOT_INSET}
+                        rulesLength={plotWidth}
+                        xAxisLength={plotWidth}
                         maxValue={maxRpm - minRpm}
                         noOfSections={labels.length - 1}
                         yAxisLabelTexts={labels}
@@ -101,6 +106,7 @@ export default function TrendChart({
                         referenceLine1Position={meanRpm - minRpm}
                         referenceLine1Config={{
                             type: 'dashed',
+                            width: plotWidth,
                             color: colors.textMuted,
                             thickness: 1,
                             dashWidth: 4,
@@ -140,7 +146,14 @@ export default function TrendChart({
 const useStyles = createStylesHook(({ colors }) => ({
     plot: { minHeight: PLOT_HEIGHT },
     axisLabel: { ...typography.caption, color: colors.textMuted },
-    axisLabelContainer: { alignItems: 'flex-start' },
+    axisLabelContainer: { justifyContent: 'flex-start' },
+    cursor: {
+        position: 'absolute',
+        top: 0,
+        bottom: spacing.xs,
+        width: 1,
+        backgroundColor: colors.textMuted,
+    },
     touchArea: { position: 'absolute', top: 0, right: 0, bottom: 0 },
     timeAxis: {
         flexDirection: 'row',
