@@ -10,7 +10,7 @@ test('a match added offline reaches the database on reconnect', async ({
     const pendingMark = getButton(page, /Jordan/).getByRole('img', { name: 'Waiting to sync' })
     await phone.launch(account)
     await openFromMenu(page, 'Matches')
-    await expect(page.getByText('No matches yet')).toBeVisible()
+    await expect(page.getByRole('heading', { name: 'No matches yet' })).toBeVisible()
     await phone.setOffline(true)
 
     await getButton(page, 'Log match').click()

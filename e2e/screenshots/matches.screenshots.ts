@@ -53,7 +53,7 @@ test('first match', async ({ account, phone, page, capture }) => {
     await expect(page.getByLabel('Loading matches')).toBeVisible()
     await capture('list-loading')
     resumePull()
-    await expect(page.getByText('No matches yet')).toBeVisible()
+    await expect(page.getByRole('heading', { name: 'No matches yet' })).toBeVisible()
     await capture('list-empty')
 
     await getButton(page, 'Log match').click()
@@ -67,6 +67,14 @@ test('first match', async ({ account, phone, page, capture }) => {
     await pickScore(page, 4, 1)
     await saveMatch(page)
     await capture('list-offline')
+})
+
+test('failed first sync', async ({ account, phone, page, capture }) => {
+    await phone.injectRequestFault('GET /sync', 'unreachable')
+    await phone.launch(account)
+    await openFromMenu(page, 'Matches')
+    await expect(getButton(page, 'Retry')).toBeVisible()
+    await capture('list-error')
 })
 
 test('editor', async ({ account, phone, page, capture }) => {
@@ -158,6 +166,9 @@ test('long names and a rejected match', async ({ account, phone, page, capture }
     await getButton(page, 'Delete match').click()
     await capture('editor-delete')
     await getButton(page, 'Cancel').click()
+    await getButton(page, /^Date:/).click()
+    await capture('editor-date')
+    await getButton(page, 'Done').click()
     await getButton(page, 'Score battle by battle').click()
     await capture('battles-long-names')
 })

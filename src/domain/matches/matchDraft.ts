@@ -104,7 +104,9 @@ export function validateMatchDraft(draft: MatchDraft): MatchDraftErrors {
             LIMITS.Match.eventName.maxLength,
         ),
         opponentId: validateOpponentChoice(draft),
-        opponentComboText: validateOpponentComboText(draft.opponentComboText),
+        opponentComboText: [draft, ...draft.battles]
+            .map(({ opponentComboText }) => validateOpponentComboText(opponentComboText))
+            .find(Boolean),
         chosenResult: getDraftResult(draft) ? undefined : 'Pick the points or the result',
         notes: validateTextLength(cleanMultilineText(draft.notes), LIMITS.Match.notes.maxLength),
     })

@@ -14,13 +14,17 @@ import MatchList from '@ripline/components/organisms/matches/MatchList'
 import MatchSummaryCard from '@ripline/components/organisms/matches/MatchSummaryCard'
 import UnfinishedMatchRow from '@ripline/components/organisms/matches/UnfinishedMatchRow'
 import OfflineBanner from '@ripline/components/organisms/OfflineBanner'
+import FirstSyncError from '@ripline/components/organisms/profile/FirstSyncError'
 import { filterMatches, searchMatches } from '@ripline/domain/matches/matchFilters'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { usePullToRefresh } from '@ripline/hooks/usePullToRefresh'
 import { selectUnfinishedMatch } from '@ripline/store/matches/matchEditorSelectors'
 import { selectMatches } from '@ripline/store/matches/matchSelectors'
 import { selectOpponentsById } from '@ripline/store/opponents/opponentSelectors'
-import { selectIsFirstSyncRunning } from '@ripline/store/sync/syncSelectors'
+import {
+    selectIsFirstSyncBlocked,
+    selectIsFirstSyncRunning,
+} from '@ripline/store/sync/syncSelectors'
 import { spacing } from '@ripline/theme'
 import type { HomeScreenProps } from '@ripline/types/navigation'
 
@@ -29,6 +33,7 @@ export default function MatchesScreen({ navigation, route }: HomeScreenProps<'Ma
     const opponentsById = useAppSelector(selectOpponentsById)
     const unfinishedMatch = useAppSelector(selectUnfinishedMatch)
     const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning)
+    const isFirstSyncBlocked = useAppSelector(selectIsFirstSyncBlocked)
     const pullToRefresh = usePullToRefresh()
     // Null while the search bar is closed.
     const [searchText, setSearchText] = useState<string | null>(null)
@@ -60,6 +65,7 @@ export default function MatchesScreen({ navigation, route }: HomeScreenProps<'Ma
         return (
             <ScrollScreen {...screenProps} {...pullToRefresh}>
                 {unfinishedMatchRow}
+                {isFirstSyncBlocked && <FirstSyncError compact />}
                 {isFirstSyncRunning ? (
                     <SkeletonRows label="Loading matches" />
                 ) : (

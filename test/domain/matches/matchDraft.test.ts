@@ -42,6 +42,14 @@ describe('validateMatchDraft', () => {
         })
     })
 
+    it('limits the opposing combo of each battle', () => {
+        const battles = [battleFactory.build({ opponentComboText: 'x'.repeat(81) })]
+
+        expect(validateMatchDraft(buildDraft({ battles }))).toEqual({
+            opponentComboText: 'Use at most 80 characters (1 too many)',
+        })
+    })
+
     it.each([
         ['eventName', 80, 'Use at most 80 characters (1 too many)'],
         ['opponentComboText', 80, 'Use at most 80 characters (1 too many)'],

@@ -17,7 +17,7 @@ interface OpponentComboFieldProps {
 const MAX_SUGGESTION_COUNT = 6
 
 export default function OpponentComboField({ onOpenBattles }: OpponentComboFieldProps) {
-    const { draft, control, editDraft } = useMatchDraft()
+    const { draft, errors, control, editDraft } = useMatchDraft()
     const typedText = draft.opponentComboText
     const suggestCombos = useOpponentComboSuggestions(draft.opponentId)
     const suggestions = useMemo(() => {
@@ -35,6 +35,7 @@ export default function OpponentComboField({ onOpenBattles }: OpponentComboField
                 label="Opponent's combos"
                 value={battleTexts.filter(Boolean).join(', ')}
                 icon="chevron-right"
+                error={errors.opponentComboText?.message}
                 onPress={onOpenBattles}
             />
         )
