@@ -1,12 +1,8 @@
-import type { Page } from '@playwright/test'
-
 import { buildMatches } from '../../test/factories/matchRecords'
 import { comboFactory, ownedPartFactory } from '../../test/factories/records'
+import { pressButton } from '../accountForms'
 import { expect, test } from '../fixtures'
 import { openFromMenu } from '../navigation'
-
-const pressButton = (page: Page, name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true }).click()
 
 test('combos list', async ({ account, phone, page, capture }) => {
     await account.seedDemoSeason()
@@ -28,6 +24,14 @@ test('combos while loading', async ({ account, phone, page, capture }) => {
     await phone.launch(account)
     await openFromMenu(page, 'Combos')
     await capture('loading')
+})
+
+test('combos without the server', async ({ account, phone, page, capture }) => {
+    await phone.injectRequestFault('GET /sync', 'unreachable')
+    await phone.launch(account)
+    await openFromMenu(page, 'Combos')
+    await expect(page.getByText('may not be on this phone yet')).toBeVisible()
+    await capture('sync-error')
 })
 
 test('new combo', async ({ account, phone, page, capture }) => {
@@ -56,6 +60,9 @@ test('combo editor', async ({ account, phone, page, capture }) => {
     await page.getByRole('searchbox', { name: 'Search by name or code' }).fill('ru')
     await expect(page.getByText('Add from the catalogue')).toBeVisible()
     await capture('slot-picker')
+    await page.getByRole('searchbox', { name: 'Search by name or code' }).fill('Prototype')
+    await capture('slot-picker-custom')
+    await page.getByRole('searchbox', { name: 'Search by name or code' }).fill('lr')
     await pressButton(page, /^Add Low Rush/)
     await pressButton(page, 'Save combo')
     await expect(page.getByText('Different parts')).toBeVisible()
@@ -67,12 +74,17 @@ test('combo record', async ({ account, phone, page, capture }) => {
     await phone.launch(account)
     await openFromMenu(page, 'Combos')
     await pressButton(page, /^Phoenix Rush/)
-    await page.getByText('Average RPM').last().scrollIntoViewIfNeeded()
+    await page
+        .getByText('Average RPM')
+        .last()
+        .evaluate(element => element.scrollIntoView())
     await capture('editor-record')
     await pressButton(page, 'Full record')
     await expect(page.getByText('How it wins')).toBeVisible()
     await capture('record')
-    await page.getByText('Against each blade').evaluate(element => element.scrollIntoView())
+    await page
+        .getByRole('heading', { name: 'Against each blade' })
+        .evaluate(element => element.scrollIntoView())
     await capture('record-blades')
 })
 

@@ -1,12 +1,8 @@
-import type { Page } from '@playwright/test'
-
 import { buildMatches } from '../../test/factories/matchRecords'
 import { opponentFactory } from '../../test/factories/records'
+import { pressButton } from '../accountForms'
 import { expect, test } from '../fixtures'
 import { openFromMenu } from '../navigation'
-
-const pressButton = (page: Page, name: string | RegExp) =>
-    page.getByRole('button', { name, exact: true }).click()
 
 test('first opponent', async ({ account, phone, page, capture }) => {
     await phone.launch(account)

@@ -15,9 +15,13 @@ import SkeletonRows from '@ripline/components/molecules/SkeletonRows'
 import SortButton from '@ripline/components/molecules/SortButton'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { usePullToRefresh } from '@ripline/hooks/usePullToRefresh'
-import { selectIsFirstSyncRunning } from '@ripline/store/sync/syncSelectors'
+import {
+    selectIsFirstSyncBlocked,
+    selectIsFirstSyncRunning,
+} from '@ripline/store/sync/syncSelectors'
 
 import OfflineBanner from './OfflineBanner'
+import FirstSyncError from './profile/FirstSyncError'
 
 interface SearchListScreenProps<Item, SortKey> {
     title: string
@@ -47,6 +51,7 @@ export default function SearchListScreen<Item extends { id: string }, SortKey ex
     emptyState,
 }: SearchListScreenProps<Item, SortKey>) {
     const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning)
+    const isFirstSyncBlocked = useAppSelector(selectIsFirstSyncBlocked)
     const refreshProps = usePullToRefresh()
     const listRef = useRef<FlashListRef<Item>>(null)
     const [query, setQuery] = useState('')
@@ -59,6 +64,7 @@ export default function SearchListScreen<Item extends { id: string }, SortKey ex
     if (items.length === 0) {
         return (
             <ScrollScreen {...screenProps} {...refreshProps}>
+                {isFirstSyncBlocked && <FirstSyncError compact />}
                 {isFirstSyncRunning ? <SkeletonRows /> : emptyState}
             </ScrollScreen>
         )

@@ -39,12 +39,13 @@ export default function ComboEditorScreen({ navigation, route }: RootScreenProps
     const saveAndClose = useSingleSubmit(
         async (thunk: AppThunk<Promise<unknown>>, message: string) => {
             const { isSaved } = await save(thunk)
-            historyDialog.close()
-            deleteDialog.close()
             if (isSaved) {
                 allowRemoval()
                 navigation.goBack()
                 showSuccessToast(message)
+            } else {
+                historyDialog.close()
+                deleteDialog.close()
             }
         },
     )
@@ -92,7 +93,7 @@ export default function ComboEditorScreen({ navigation, route }: RootScreenProps
                 </>
             }
         >
-            {comboId && !summary && (
+            {comboId && !summary && !deleteDialog.isOpen && (
                 <Banner tone="warning" message="This combo was deleted. Saving restores it." />
             )}
             <RejectionBanner record={summary?.combo} />

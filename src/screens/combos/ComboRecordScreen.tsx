@@ -1,14 +1,17 @@
 import { FlashList } from '@shopify/flash-list'
+import { StyleSheet } from 'react-native'
 
 import Card from '@ripline/components/atoms/Card'
 import Text from '@ripline/components/atoms/Text'
 import DeletedRecordScreen from '@ripline/components/molecules/DeletedRecordScreen'
 import Screen, { listContentStyles } from '@ripline/components/molecules/Screen'
+import MatchupFootnote from '@ripline/components/organisms/analysis/MatchupFootnote'
 import MatchupRow from '@ripline/components/organisms/analysis/MatchupRow'
 import ComboRecordHeader from '@ripline/components/organisms/combos/ComboRecordHeader'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { selectComboAnalysis } from '@ripline/store/analysis/analysisSelectors'
 import { selectComboSummariesById } from '@ripline/store/combos/comboSelectors'
+import { spacing } from '@ripline/theme'
 import type { RootScreenProps } from '@ripline/types/navigation'
 
 export default function ComboRecordScreen({ route }: RootScreenProps<'ComboRecord'>) {
@@ -37,6 +40,8 @@ export default function ComboRecordScreen({ route }: RootScreenProps<'ComboRecor
                     />
                 )}
                 ListHeaderComponent={<ComboRecordHeader summary={summary} analysis={analysis} />}
+                ListFooterComponent={<MatchupFootnote matchups={analysis.matchups} />}
+                ListFooterComponentStyle={styles.footer}
                 ListEmptyComponent={
                     <Card>
                         <Text color="textMuted">
@@ -50,3 +55,7 @@ export default function ComboRecordScreen({ route }: RootScreenProps<'ComboRecor
         </Screen>
     )
 }
+
+const styles = StyleSheet.create({
+    footer: { paddingTop: spacing.md },
+})

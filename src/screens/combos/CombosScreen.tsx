@@ -10,8 +10,8 @@ import { selectComboSummaries } from '@ripline/store/combos/comboSelectors'
 import type { HomeScreenProps } from '@ripline/types/navigation'
 
 const SORT_OPTIONS = [
-    { value: 'newest', label: 'Newest', description: 'The last built first' },
-    { value: 'best', label: 'Best', description: 'Win rate, trusted more over more matches' },
+    { value: 'newest', label: 'Newest', description: 'Most recently built' },
+    { value: 'best', label: 'Best', description: 'Win rate, allowing for few matches' },
     { value: 'mostUsed', label: 'Most used', description: 'Matches plus launches' },
 ] as const
 

@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import Badge from '@ripline/components/atoms/Badge'
 import Card from '@ripline/components/atoms/Card'
@@ -23,15 +23,20 @@ interface ComboCardProps {
     onPress: (comboId: string) => void
 }
 
+// Below this window width, four full-size pictures do not fit beside the win rate.
+const MIN_WIDTH_FOR_FOUR_PICTURES = 380
+
 function ComboCard({ summary, onPress }: ComboCardProps) {
     const { combo, parts, matchCount, resultCounts, launchTotals } = summary
     const save = useSave()
+    const { width } = useWindowDimensions()
+    const pictureSize = parts.length > 3 && width < MIN_WIDTH_FOR_FOUR_PICTURES ? 36 : 52
     return (
         <View style={styles.container}>
             <Card onPress={() => onPress(combo.id)} style={styles.card}>
                 <View style={styles.texts}>
                     <View style={styles.titleLine}>
-                        <Text variant="lead" numberOfLines={2} style={styles.title}>
+                        <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
                             {combo.name}
                         </Text>
                         {summary.isIncomplete && (
@@ -51,7 +56,7 @@ function ComboCard({ summary, onPress }: ComboCardProps) {
                 <View style={styles.figures}>
                     <View style={styles.pictures}>
                         {parts.map(part => (
-                            <PartPicture key={part.id} part={part.picture} />
+                            <PartPicture key={part.id} part={part.picture} size={pictureSize} />
                         ))}
                     </View>
                     <View style={styles.winRate}>
@@ -79,8 +84,14 @@ export default memo(ComboCard)
 const styles = StyleSheet.create({
     container: { marginBottom: spacing.md },
     card: { padding: 14, gap: spacing.sm },
-    texts: { paddingRight: sizes.touchTarget - spacing.sm },
-    titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+    texts: { gap: 2, paddingRight: sizes.touchTarget - spacing.sm },
+    titleLine: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: 6,
+        rowGap: 2,
+    },
     title: { maxWidth: '100%' },
     figures: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
     pictures: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

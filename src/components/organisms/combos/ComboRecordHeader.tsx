@@ -48,7 +48,7 @@ export default function ComboRecordHeader({ summary, analysis }: ComboRecordHead
             <View style={styles.identity}>
                 <ComboPicture combo={summary} size={56} />
                 <View style={styles.names}>
-                    <Text variant="lead">{summary.combo.name}</Text>
+                    <Text variant="rowTitle">{summary.combo.name}</Text>
                     <Text variant="secondary">
                         {joinDetails(summary.parts.map(part => part.name))}
                     </Text>
@@ -109,13 +109,17 @@ export default function ComboRecordHeader({ summary, analysis }: ComboRecordHead
                     Score a match battle by battle to see how this combo wins and loses.
                 </Text>
             )}
-            <SectionHeader title="Against each blade" detail="Your record" />
+            <View style={styles.listHeader}>
+                <SectionHeader title="Against each blade" detail="Your record" />
+            </View>
         </View>
     )
 }
 
 const styles = StyleSheet.create({
     sections: { gap: spacing.md },
+    // The header's touch-target height already separates it from the section above.
+    listHeader: { marginTop: -spacing.md },
     identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     names: { flex: 1 },
 })

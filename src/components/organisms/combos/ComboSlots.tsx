@@ -29,6 +29,7 @@ export default function ComboSlots({ parts, onChange }: ComboSlotsProps) {
     const renderSlot = (type: PartType, part?: CollectionPart) => {
         const typeLabel = PART_TYPE_LABELS[type].singular
         const prompt = type === 'other' ? 'Optional' : `Choose a ${type}`
+        const weight = part?.weightG ? formatWeight(part.weightG) : 'weight unknown'
         return (
             <ListRow
                 key={part?.id ?? type}
@@ -44,7 +45,7 @@ export default function ComboSlots({ parts, onChange }: ComboSlotsProps) {
                     )
                 }
                 title={part?.name ?? typeLabel}
-                subtitle={part ? joinDetails([typeLabel, formatWeight(part.weightG)]) : prompt}
+                subtitle={part ? joinDetails([typeLabel, weight]) : prompt}
                 chevron
                 onPress={() => setOpenType(type)}
             />

@@ -12,7 +12,6 @@ import { NEW_PART_FORM_VALUES } from '@ripline/domain/collection/ownedPartForm'
 import { listSlotOptions, type SlotOption } from '@ripline/domain/combos/slotOptions'
 import { formatWeight, joinDetails } from '@ripline/domain/format'
 import { LIMITS } from '@ripline/domain/limits.generated'
-import { getSearchKey } from '@ripline/domain/text'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { useSave } from '@ripline/hooks/useSave'
 import { useSingleSubmit } from '@ripline/hooks/useSingleSubmit'
@@ -87,11 +86,6 @@ export default function SlotPickerSheet({
         }
     }
 
-    const isKnownName = (name: string) => {
-        const nameKey = getSearchKey(name)
-        return getRows(name).some(({ option }) => getSearchKey(option.part.name) === nameKey)
-    }
-
     return (
         <PickerSheet
             visible
@@ -109,7 +103,7 @@ export default function SlotPickerSheet({
                 </>
             )}
             getCreateLabel={name =>
-                isKnownName(name) ? null : `Add “${name}” as a custom ${noun}`
+                getRows(name).length > 0 ? null : `Add “${name}” as a custom ${noun}`
             }
             onCreate={name => addPart(name, addCustomPart({ ...NEW_PART_FORM_VALUES, name, type }))}
             footer={

@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import Button from '@ripline/components/atoms/Button'
 import Card from '@ripline/components/atoms/Card'
-import Text from '@ripline/components/atoms/Text'
 import RejectionBanner from '@ripline/components/molecules/RejectionBanner'
 import Section from '@ripline/components/molecules/Section'
 import SectionHeader from '@ripline/components/molecules/SectionHeader'
 import FinishSection from '@ripline/components/organisms/analysis/FinishSection'
+import MatchupFootnote from '@ripline/components/organisms/analysis/MatchupFootnote'
 import MatchupRow from '@ripline/components/organisms/analysis/MatchupRow'
 import { formatMatchCount } from '@ripline/domain/format'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
@@ -16,6 +15,7 @@ import { selectHeadToHeadAnalysis } from '@ripline/store/analysis/analysisSelect
 import { spacing } from '@ripline/theme'
 import type { Local, Opponent } from '@ripline/types/records'
 
+import AnalysisSection from './AnalysisSection'
 import BestComboCard from './BestComboCard'
 import HeadToHeadCard from './HeadToHeadCard'
 
@@ -28,27 +28,15 @@ const MATCHUP_PAGE_SIZE = 20
 
 /** Everything above the list of past matches. */
 export default function OpponentOverview({ opponent }: OpponentOverviewProps) {
-    const navigation = useNavigation()
     const analysis = useAppSelector(state => selectHeadToHeadAnalysis(state, opponent.id))
     const { appearanceCount: matchCount, matchups } = analysis
     const [visibleMatchupCount, setVisibleMatchupCount] = useState(INITIAL_MATCHUP_COUNT)
-    const editAnalysis = () => navigation.navigate('OpponentAnalysis', { opponentId: opponent.id })
     return (
         <View style={styles.sections}>
             <RejectionBanner record={opponent} />
             {matchCount > 0 && <HeadToHeadCard analysis={analysis} />}
             <BestComboCard opponent={opponent} />
-            <Section
-                title="Analysis"
-                action={{ label: 'Edit analysis', icon: 'pencil-outline', onPress: editAnalysis }}
-            >
-                <Card onPress={editAnalysis}>
-                    <Text color={opponent.analysis ? 'text' : 'textMuted'}>
-                        {opponent.analysis ||
-                            'Add notes on how they launch, what they open with and what beats them.'}
-                    </Text>
-                </Card>
-            </Section>
+            <AnalysisSection opponent={opponent} />
             {matchups.length > 0 && (
                 <Section title={`What ${opponent.name} plays`} detail="Your record">
                     <Card padded={false}>
@@ -70,6 +58,7 @@ export default function OpponentOverview({ opponent }: OpponentOverviewProps) {
                             />
                         )}
                     </Card>
+                    <MatchupFootnote matchups={matchups} />
                 </Section>
             )}
             <FinishSection
