@@ -62,6 +62,12 @@ test('first launches', async ({ account, phone, page, capture }) => {
     await click(page, 'Save launch')
     await expect(page.getByRole('img', { name: 'Spin speed chart' })).toBeVisible()
     await capture('log-one-launch-offline')
+
+    await phone.injectRequestFault('PUT /sync', 'rejectRecords')
+    await phone.setOffline(false)
+    await page.getByRole('img', { name: 'Could not sync' }).click()
+    await expect(page.getByRole('button', { name: 'Delete session' })).toBeVisible()
+    await capture('session-rejected')
 })
 
 test('few launches', async ({ account, phone, page, capture }) => {

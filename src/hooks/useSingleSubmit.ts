@@ -1,4 +1,4 @@
-import { useRef } from 'react'
+import { useCallback, useRef } from 'react'
 
 /** A local save finishes between the taps of a double tap, so the lock outlasts it by this long. */
 export const DOUBLE_TAP_INTERVAL_MS = 400
@@ -12,21 +12,23 @@ export function useSingleSubmit<Args extends unknown[]>(
 ): (...args: Args) => Promise<void> {
     const isLockedRef = useRef(false)
 
-    const unlock = () => {
-        isLockedRef.current = false
-    }
-
-    return async (...args) => {
-        if (isLockedRef.current) {
-            return
-        }
-        isLockedRef.current = true
-        try {
-            await submit(...args)
-        } catch (error) {
-            unlock()
-            throw error
-        }
-        setTimeout(unlock, DOUBLE_TAP_INTERVAL_MS)
-    }
+    return useCallback(
+        async (...args) => {
+            const unlock = () => {
+                isLockedRef.current = false
+            }
+            if (isLockedRef.current) {
+                return
+            }
+            isLockedRef.current = true
+            try {
+                await submit(...args)
+            } catch (error) {
+                unlock()
+                throw error
+            }
+            setTimeout(unlock, DOUBLE_TAP_INTERVAL_MS)
+        },
+        [submit],
+    )
 }

@@ -35,10 +35,10 @@ export default function LaunchList({ sections, header, footer }: LaunchListProps
             renderItem={({ item, index }) =>
                 'launch' in item ? (
                     <LaunchRow
-                        entry={item}
+                        {...item}
                         isFirst={!isEntryAt(index - 1)}
                         isLast={!isEntryAt(index + 1)}
-                        onDelete={() => deleteLaunch(item.launch)}
+                        onDelete={deleteLaunch}
                     />
                 ) : (
                     <SectionHeader title={item.title} detail={item.detail} />

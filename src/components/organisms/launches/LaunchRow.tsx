@@ -1,4 +1,5 @@
 import dayjs from 'dayjs'
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import Badge from '@ripline/components/atoms/Badge'
@@ -11,16 +12,23 @@ import { formatInteger } from '@ripline/domain/format'
 import type { LaunchEntry } from '@ripline/domain/launches/launchEntries'
 import { createStylesHook, radii, spacing } from '@ripline/theme'
 
-interface LaunchRowProps {
-    entry: LaunchEntry
+interface LaunchRowProps extends LaunchEntry {
     isFirst: boolean
     isLast: boolean
-    onDelete: () => void
+    onDelete: (launch: LaunchEntry['launch']) => void
 }
 
-export default function LaunchRow({ entry, isFirst, isLast, onDelete }: LaunchRowProps) {
+function LaunchRow({
+    launch,
+    launchNumber,
+    isNewBest,
+    isSessionBest,
+    barFraction,
+    isFirst,
+    isLast,
+    onDelete,
+}: LaunchRowProps) {
     const styles = useStyles()
-    const { launch, launchNumber, isNewBest, isSessionBest, barFraction } = entry
     const rpmText = formatInteger(launch.rpm)
     return (
         <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
@@ -54,12 +62,15 @@ export default function LaunchRow({ entry, isFirst, isLast, onDelete }: LaunchRo
                 icon="trash-can-outline"
                 size={20}
                 label={`Delete launch ${launchNumber}`}
-                onPress={onDelete}
+                onPress={() => onDelete(launch)}
             />
             {!isFirst && <Divider style={styles.divider} />}
         </View>
     )
 }
+
+// A reading then renders its own row, not every visible one.
+export default memo(LaunchRow)
 
 const useStyles = createStylesHook(({ colors }) => ({
     row: {
