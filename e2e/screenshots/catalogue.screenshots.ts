@@ -36,6 +36,7 @@ test.describe('with a collection', () => {
 
     test('filters and sort', async ({ page, capture }) => {
         await clickButton(page, 'Filters')
+        await capture('filters-open')
         await page.getByRole('checkbox', { name: 'Blade', exact: true }).click()
         await page.getByRole('checkbox', { name: 'X', exact: true }).click()
         await page.getByRole('slider', { name: 'Minimum attack' }).click()

@@ -23,7 +23,7 @@ export function hasEstimatedRatings({ ratingBasis }: CatalogPart): boolean {
     return ratingBasis !== 'published'
 }
 
-/** Marks an estimate with a tilde: "~7". */
+/** Marks an estimate: "≈7". */
 export function formatRating(part: CatalogPart, ratingName: RatingName): string {
-    return `${hasEstimatedRatings(part) ? '~' : ''}${part[ratingName]}`
+    return `${hasEstimatedRatings(part) ? '≈' : ''}${part[ratingName]}`
 }

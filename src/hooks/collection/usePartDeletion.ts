@@ -16,20 +16,21 @@ interface PartDeletionControls {
     warningDialogProps: ConfirmDialogProps
 }
 
-export function usePartDeletion(onDeleted?: () => void): PartDeletionControls {
+/** `onBeforeDelete` lets a screen of the part close before it would render the part as deleted. */
+export function usePartDeletion(onBeforeDelete?: () => void): PartDeletionControls {
     const dispatch = useAppDispatch()
     const save = useSave()
     const [warning, setWarning] = useState<{ part: CollectionPart; message: string } | null>(null)
 
     const deletePart = useCallback(
         async ({ ownedPart, name }: CollectionPart) => {
+            onBeforeDelete?.()
             const outcome = await save(deleteOwnedPart(ownedPart))
             if (outcome.isSaved) {
-                onDeleted?.()
                 showUndoToast(`${name} deleted`, () => save(restoreOwnedPart(outcome.result)))
             }
         },
-        [save, onDeleted],
+        [save, onBeforeDelete],
     )
 
     const requestDeletion = useCallback(

@@ -149,7 +149,7 @@ describe('adding', () => {
         const phone = await openCollection({})
         await press('Add by product')
         fireEvent.changeText(screen.getByLabelText(/^Code or name/), 'bx14')
-        expect(screen.getByText('Which top did it hold?')).toBeOnTheScreen()
+        expect(screen.getByText('BX-14 · Which top did it hold?')).toBeOnTheScreen()
 
         await press(/^Hells Scythe 4-80LF/)
         await press('Add 3 parts')
@@ -161,7 +161,7 @@ describe('adding', () => {
         const phone = await openCollection({})
         await press('Add by product')
         fireEvent.changeText(screen.getByLabelText(/^Code or name/), 'BX-23')
-        await press('BX-23 Phoenix Wing 9-60GF')
+        await press('Phoenix Wing 9-60GF')
 
         fireEvent(screen.getByLabelText('Also add as a combo'), 'valueChange', true)
         await press('Add 3 parts')

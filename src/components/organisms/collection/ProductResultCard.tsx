@@ -30,7 +30,6 @@ function describeContents(contents: BoxContents): string {
 /** A Random Booster lists its possible tops in place, so that choosing one costs no extra tap. */
 function ProductResultCard({ result, onPick }: ProductResultCardProps) {
     const { product, productName, possibleContents } = result
-    const productTitle = `${product.code} ${productName}`
     return (
         <Card padded={false} style={styles.card}>
             {product.isRandomBooster && (
@@ -41,8 +40,8 @@ function ProductResultCard({ result, onPick }: ProductResultCardProps) {
                             <IconTile icon="help" color="weight" />
                         </View>
                     }
-                    title={productTitle}
-                    subtitle="Which top did it hold?"
+                    title={productName}
+                    subtitle={joinDetails([product.code, 'Which top did it hold?'])}
                 />
             )}
             {possibleContents.map((contents, index) => {
@@ -56,9 +55,12 @@ function ProductResultCard({ result, onPick }: ProductResultCardProps) {
                         title={
                             product.isRandomBooster
                                 ? joinDetails(contents.tops.map(top => top.name))
-                                : productTitle
+                                : productName
                         }
-                        subtitle={describeContents(contents)}
+                        subtitle={joinDetails([
+                            !product.isRandomBooster && product.code,
+                            describeContents(contents),
+                        ])}
                         onPress={() => onPick(contents)}
                     />
                 )

@@ -2,10 +2,7 @@ import Icon from '@ripline/components/atoms/Icon'
 import ProgressRing from '@ripline/components/atoms/ProgressRing'
 import Text from '@ripline/components/atoms/Text'
 import ListRow, { type ListRowProps } from '@ripline/components/molecules/ListRow'
-import {
-    formatSeriesProgress,
-    type SeriesProgress,
-} from '@ripline/domain/collection/seriesProgress'
+import type { SeriesProgress } from '@ripline/domain/collection/seriesProgress'
 import { formatPercent } from '@ripline/domain/format'
 
 interface SeriesProgressRowProps
