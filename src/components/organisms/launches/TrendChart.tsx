@@ -65,6 +65,8 @@ export default function TrendChart({
                     <LineChart
                         areaChart={lineSpan > 0}
                         disableScroll
+                        // The library runs JavaScript-driven animations for seconds even without `isAnimated`.
+                        animationDuration={0}
                         data={plottedPoints.map(({ point, x }) => ({
                             x,
                             value: point.rpm - minRpm,
