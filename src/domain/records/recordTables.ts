@@ -1,3 +1,5 @@
+import sumBy from 'lodash/sumBy'
+
 import type { LocalRecord, RecordType, TypedRecord } from '@ripline/types/records'
 
 import { createTableFilter, EMPTY_TABLE, type RecordTable } from './recordTable'
@@ -30,6 +32,13 @@ export function createTypedRecord(type: RecordType, record: LocalRecord): TypedR
 export const listLiveRecords = createTableFilter(record => record.deletedAt === null)
 
 const listUnsyncedInTable = createTableFilter(record => !record.synced)
+
+const listRejectedInTable = createTableFilter(record => record.rejection !== undefined)
+
+/** Its cost does not depend on the number of pending records, so it can run after every write. */
+export function countRejectedRecords(tables: RecordTables): number {
+    return sumBy(RECORD_TYPES, type => listRejectedInTable(getTable(tables, type)).length)
+}
 
 /** Lists the pending and the rejected records of every type, tombstones included. */
 export function listUnsyncedRecords(tables: RecordTables): TypedRecord[] {

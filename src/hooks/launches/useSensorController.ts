@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useEffect, useRef, useState } from 'react'
 
 import { useAppDispatch } from '@ripline/hooks/storeHooks'
@@ -10,10 +11,11 @@ import {
     startLiveSession,
 } from '@ripline/store/launches/liveSessionThunks'
 
-/** Searches for the sensor on mount, records its readings, and disconnects on unmount. */
+/** Searches for the sensor on mount, records its readings, and disconnects on blur or unmount. */
 export function useSensorController(initialComboId: string | undefined) {
     const dependencies = useDependencies()
     const dispatch = useAppDispatch()
+    const isFocused = useIsFocused()
     const [state, setState] = useState<SensorState>({ phase: 'checkingAccess' })
     const [batteryPercent, setBatteryPercent] = useState<number | null>(null)
     const hasConnectedRef = useRef(false)
@@ -38,6 +40,8 @@ export function useSensorController(initialComboId: string | undefined) {
         controller.start()
         return () => controller.stop()
     }, [controller])
+
+    useEffect(() => controller.setScreenFocused(isFocused), [controller, isFocused])
 
     return { controller, state, batteryPercent }
 }

@@ -11,7 +11,6 @@ import { isSessionLive } from '@ripline/services/sensor/sensorState'
 import { selectCurrentRecording } from '@ripline/store/launches/liveSessionSlice'
 import type { RootScreenProps } from '@ripline/types/navigation'
 
-/** It never opens a screen over itself, so that leaving it always disconnects the sensor. */
 export default function SensorScreen({ navigation, route }: RootScreenProps<'Sensor'>) {
     const { controller, state, batteryPercent } = useSensorController(route.params?.comboId)
     const recording = useAppSelector(selectCurrentRecording)

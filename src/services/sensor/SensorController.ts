@@ -29,6 +29,7 @@ export class SensorController {
     private timer?: ReturnType<typeof setTimeout>
     private unsubscribeFunctions: (() => void)[] = []
     private isForeground = true
+    private isScreenFocused = true
 
     constructor(
         private readonly dependencies: SensorDependencies,
@@ -46,7 +47,10 @@ export class SensorController {
             this.client.addListener('reading', this.listeners.onReading),
             this.client.addListener('battery', this.listeners.onBattery),
             this.client.addListener('connectionLost', () => this.scheduleReconnect(1)),
-            this.dependencies.foreground.subscribe(value => this.handleForegroundChange(value)),
+            this.dependencies.foreground.subscribe(isForeground => {
+                this.isForeground = isForeground
+                this.handleVisibilityChange('background')
+            }),
         ]
         this.startSearch()
     }
@@ -55,6 +59,11 @@ export class SensorController {
     stop(): void {
         this.unsubscribeFunctions.forEach(unsubscribe => unsubscribe())
         this.endSession()
+    }
+
+    setScreenFocused(isScreenFocused: boolean): void {
+        this.isScreenFocused = isScreenFocused
+        this.handleVisibilityChange('requested')
     }
 
     /** Shows the permission prompt if it is due, then scans. */
@@ -103,6 +112,10 @@ export class SensorController {
         return state
     }
 
+    private get isVisible(): boolean {
+        return this.isForeground && this.isScreenFocused
+    }
+
     private setState(state: SensorState): void {
         this.state = state
         this.listeners.onStateChange(state)
@@ -116,7 +129,7 @@ export class SensorController {
         }
         if (availability !== 'ready') {
             this.enterState({ phase: 'unavailable', reason: availability })
-        } else if (!this.isForeground) {
+        } else if (!this.isVisible) {
             this.enterState({ phase: 'paused' })
         } else {
             const remainingSeconds = SCAN_DURATION_SECONDS
@@ -178,16 +191,15 @@ export class SensorController {
     }
 
     /** `checkingAccess` ignores the change: Android reports its permission prompt as background. */
-    private handleForegroundChange(isForeground: boolean): void {
+    private handleVisibilityChange(endReason: SessionEndReason): void {
         const { state } = this
-        this.isForeground = isForeground
-        if (isForeground) {
+        if (this.isVisible) {
             if (state.phase === 'paused' || state.phase === 'unavailable') {
                 // A request here would prompt again each time that the prompt closes.
                 void this.scanIfAvailable(() => this.client.checkAccess())
             }
         } else if (isSessionLive(state)) {
-            this.endSession('background')
+            this.endSession(endReason)
         } else if (isBluetoothInUse(state)) {
             this.enterState({ phase: 'paused' })
         }

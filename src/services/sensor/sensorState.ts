@@ -11,7 +11,7 @@ export type SessionEndReason = 'requested' | 'background' | 'connectionLost'
 export type SensorState =
     /** The permission prompt may be open. */
     | { phase: 'checkingAccess' }
-    /** The app left the foreground before a session began. The search resumes when it returns. */
+    /** The screen was hidden before a session began. The search resumes when it shows again. */
     | { phase: 'paused' }
     | { phase: 'unavailable'; reason: ScanFailureReason }
     | { phase: 'scanning'; devices: SensorDevice[]; remainingSeconds: number }

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { listUnsyncedRecords } from '@ripline/domain/records/recordTables'
+import { countRejectedRecords, listUnsyncedRecords } from '@ripline/domain/records/recordTables'
 import type { SyncActivity } from '@ripline/services/sync/SyncScheduler'
 import type { RootState } from '@ripline/store/types'
 import { selectTables, selectUserValues } from '@ripline/store/userData/userDataSelectors'
@@ -17,7 +17,7 @@ export const selectRejectedRecords = createSelector(selectUnsyncedRecords, unsyn
     unsyncedRecords.filter(({ record }) => record.rejection),
 )
 
-export const selectRejectedCount = (state: RootState) => selectRejectedRecords(state).length
+export const selectRejectedCount = (state: RootState) => countRejectedRecords(selectTables(state))
 
 export const selectPendingCount = (state: RootState) =>
     selectUnsyncedRecords(state).length - selectRejectedCount(state)

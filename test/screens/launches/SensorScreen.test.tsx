@@ -282,6 +282,17 @@ describe('end of a session', () => {
         expect(screen.getByRole('heading', { name: 'Session ended' })).toBeOnTheScreen()
     })
 
+    it('disconnects when another screen covers it', async () => {
+        await startSession()
+        phone.apiClient.findRejection = () => ({ field: 'rpm', message: 'is invalid' })
+        await sendReadings(8000)
+        await act(() => phone.sync())
+
+        await press('Review')
+
+        expect(phone.sensorClient.isConnected).toBe(false)
+    })
+
     it('disconnects when the account is left', async () => {
         await startSession()
 
