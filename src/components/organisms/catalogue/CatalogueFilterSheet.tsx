@@ -92,20 +92,6 @@ export default function CatalogueFilterSheet({
                     onChange={series => onChange({ series })}
                 />
             </View>
-            <Card style={styles.sliders}>
-                {RATING_NAMES.map(ratingName => (
-                    <LabelledSlider
-                        key={ratingName}
-                        label={`Minimum ${RATING_LABELS[ratingName].full.toLowerCase()}`}
-                        value={filters[ratingName]}
-                        valueText={filters[ratingName] === 0 ? 'Any' : `${filters[ratingName]}+`}
-                        minimum={0}
-                        maximum={MAX_RATING}
-                        color={ratingName}
-                        onChange={minimum => onChange({ [ratingName]: minimum })}
-                    />
-                ))}
-            </Card>
             <Section title="Weight">
                 <View style={styles.weightRange}>
                     <TextField
@@ -128,6 +114,20 @@ export default function CatalogueFilterSheet({
                     />
                 </View>
             </Section>
+            <Card style={styles.sliders}>
+                {RATING_NAMES.map(ratingName => (
+                    <LabelledSlider
+                        key={ratingName}
+                        label={`Minimum ${RATING_LABELS[ratingName].full.toLowerCase()}`}
+                        value={filters[ratingName]}
+                        valueText={filters[ratingName] === 0 ? 'Any' : `${filters[ratingName]}+`}
+                        minimum={0}
+                        maximum={MAX_RATING}
+                        color={ratingName}
+                        onChange={minimum => onChange({ [ratingName]: minimum })}
+                    />
+                ))}
+            </Card>
         </BottomSheet>
     )
 }
