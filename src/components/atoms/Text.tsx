@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react'
-import type { TextProps as NativeTextProps } from 'react-native'
-import { Text as PaperText } from 'react-native-paper'
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 
 import { type ColorName, fonts, type TextVariant, typography, useTheme } from '@ripline/theme'
 
@@ -22,7 +21,7 @@ export default function Text({ variant = 'body', color, align, style, ...textPro
     const variantStyle = typography[variant]
     const colorName = color ?? (MUTED_VARIANTS.includes(variant) ? 'textMuted' : 'text')
     return (
-        <PaperText
+        <NativeText
             maxFontSizeMultiplier={
                 variantStyle.fontFamily === fonts.display
                     ? MAX_DISPLAY_FONT_SCALE

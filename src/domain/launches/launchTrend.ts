@@ -7,7 +7,7 @@ import type { Launch } from '@ripline/types/records'
 export const MINUTE_MS = 60_000
 export const DAY_MS = 24 * 60 * MINUTE_MS
 
-const MAX_POINT_COUNT = 48
+export const MAX_POINT_COUNT = 48
 /** On an axis of several days, the launches of one session overlap, so fewer are plotted singly. */
 const MAX_SINGLE_LAUNCH_COUNT_ACROSS_DAYS = 15
 const BUCKET_DURATIONS_MS = [1000, 10_000, ...[1, 2, 5, 10, 30, 60].map(count => count * MINUTE_MS)]

@@ -1,5 +1,6 @@
 import sumBy from 'lodash/sumBy'
 
+import { memoizeByReference } from '@ripline/domain/memoizeByReference'
 import type { LocalRecord, RecordType, TypedRecord } from '@ripline/types/records'
 
 import { createTableFilter, EMPTY_TABLE, type RecordTable } from './recordTable'
@@ -33,11 +34,17 @@ export const listLiveRecords = createTableFilter(record => record.deletedAt === 
 
 const listUnsyncedInTable = createTableFilter(record => !record.synced)
 
-const listRejectedInTable = createTableFilter(record => record.rejection !== undefined)
+const countRejected = memoizeByReference(
+    (records: readonly LocalRecord[]) => records.filter(record => record.rejection).length,
+)
 
-/** Its cost does not depend on the number of pending records, so it can run after every write. */
+/** Counts the pending and the rejected records. */
+export function countUnsyncedRecords(tables: RecordTables): number {
+    return sumBy(RECORD_TYPES, type => listUnsyncedInTable(getTable(tables, type)).length)
+}
+
 export function countRejectedRecords(tables: RecordTables): number {
-    return sumBy(RECORD_TYPES, type => listRejectedInTable(getTable(tables, type)).length)
+    return sumBy(RECORD_TYPES, type => countRejected(listUnsyncedInTable(getTable(tables, type))))
 }
 
 /** Lists the pending and the rejected records of every type, tombstones included. */

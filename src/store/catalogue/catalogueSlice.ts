@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit'
 
 import type { Catalogue } from '@ripline/services/local/catalogueCache'
 
@@ -22,8 +22,9 @@ export const catalogueSlice = createSlice({
     initialState,
     reducers: {
         catalogueChanged(state, action: PayloadAction<Catalogue>) {
-            state.parts = action.payload.parts
-            state.products = action.payload.products
+            // Immer does not visit the rows of an array that is already frozen.
+            state.parts = freeze(action.payload.parts)
+            state.products = freeze(action.payload.products)
         },
         refreshStatusChanged(state, action: PayloadAction<CatalogueRefreshStatus>) {
             state.refreshStatus = action.payload

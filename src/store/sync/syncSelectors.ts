@@ -1,6 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit'
 
-import { countRejectedRecords, listUnsyncedRecords } from '@ripline/domain/records/recordTables'
+import {
+    countRejectedRecords,
+    countUnsyncedRecords,
+    listUnsyncedRecords,
+} from '@ripline/domain/records/recordTables'
 import type { SyncActivity } from '@ripline/services/sync/SyncScheduler'
 import type { RootState } from '@ripline/store/types'
 import { selectTables, selectUserValues } from '@ripline/store/userData/userDataSelectors'
@@ -11,16 +15,14 @@ export const selectSyncActivity = (state: RootState) => state.sync.activity
 
 export const selectLastSyncedAt = (state: RootState) => selectUserValues(state).lastSyncedAt
 
-const selectUnsyncedRecords = createSelector(selectTables, listUnsyncedRecords)
-
-export const selectRejectedRecords = createSelector(selectUnsyncedRecords, unsyncedRecords =>
-    unsyncedRecords.filter(({ record }) => record.rejection),
+export const selectRejectedRecords = createSelector(selectTables, tables =>
+    listUnsyncedRecords(tables).filter(({ record }) => record.rejection),
 )
 
 export const selectRejectedCount = (state: RootState) => countRejectedRecords(selectTables(state))
 
 export const selectPendingCount = (state: RootState) =>
-    selectUnsyncedRecords(state).length - selectRejectedCount(state)
+    countUnsyncedRecords(selectTables(state)) - selectRejectedCount(state)
 
 /** True while this phone's first pull runs. A list without rows then shows a skeleton. */
 export const selectIsFirstSyncRunning = (state: RootState) =>
