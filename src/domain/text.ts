@@ -36,12 +36,15 @@ export function getLabelKey(label: string): string {
     return label.normalize('NFKC').toLowerCase().replace(/\s+/g, '')
 }
 
-/** Returns the form in which text is searched: without case, spaces, accents or separators. */
+/**
+ * Returns the form in which text is searched: without case, spaces, accents or separators. The
+ * apostrophe of "Hell's" is dropped; that of "Xtreme'" stays, because it names another part.
+ */
 export function getSearchKey(text: string): string {
     return text
         .normalize('NFKD')
         .toLowerCase()
-        .replace(/[\u0300-\u036f\u2010-\u2015\s\-_.,:/・]/g, '')
+        .replace(/[\u0300-\u036f\u2010-\u2015\s\-_.,:/・]|['\u2018\u2019](?=s)/g, '')
         .replace(/[\u2018\u2019]/g, "'")
 }
 

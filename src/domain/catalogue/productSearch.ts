@@ -2,6 +2,7 @@ import sortBy from 'lodash/sortBy'
 import uniq from 'lodash/uniq'
 
 import { validateComboParts } from '@ripline/domain/combos/comboForm'
+import { memoizeByReference } from '@ripline/domain/memoizeByReference'
 import { createSearchIndex, querySearchIndex, type SearchIndex } from '@ripline/domain/searchIndex'
 import { getSearchKey } from '@ripline/domain/text'
 import type { CatalogPart, Product } from '@ripline/types/records'
@@ -34,12 +35,29 @@ const SET_NAME_PATTERN = /\s*\(([^()]+)\)$/
 /** Numbered releases, such as BX-23, are listed before limited and Hasbro codes. */
 const MAIN_LINE_CODE_PATTERN = /^[A-Z]X-/
 
+/** A limited edition has a code such as BXG-24, but its box is printed with one of the codes below. */
+const LIMITED_EDITION_CODE_PATTERN = /^(BX[A-Z]|BBLD)-/
+const LIMITED_EDITION_BOX_CODES = ['BX-00', 'UX-00', 'CX-00']
+
+/** Equal for "UX-03", "ux 03" and "ux3". */
+function getCodeKey(code: string): string {
+    return getSearchKey(code).replace(/^([a-z]+)0+/, '$1')
+}
+
+const getProductCodeKey = memoizeByReference((product: Product) => getCodeKey(product.code))
+
+/** Returns the product whose whole code is `text`. */
+function findProductByCode(products: readonly Product[], text: string): Product | undefined {
+    const codeKey = getCodeKey(text)
+    return products.find(product => getProductCodeKey(product) === codeKey)
+}
+
 function listPossibleContents(
     product: Product,
     partsById: ReadonlyMap<string, CatalogPart>,
 ): BoxContents[] {
-    const [firstTop, secondTop] = product.tops
-    const setName = firstTop && secondTop && SET_NAME_PATTERN.exec(firstTop.name)?.[1]
+    const isSet = product.tops.length > 1 || product.isRandomBooster
+    const setName = isSet ? SET_NAME_PATTERN.exec(product.tops[0]?.name ?? '')?.[1] : undefined
     const tops = product.tops
         .map(({ name, partIds }) => ({
             name: setName ? name.replace(SET_NAME_PATTERN, '') : name,
@@ -76,6 +94,9 @@ export function createProductSearchIndex(
         sortedProducts.flatMap(product => listPossibleContents(product, partsById)),
         contents => [
             contents.product.code,
+            ...(LIMITED_EDITION_CODE_PATTERN.test(contents.product.code)
+                ? LIMITED_EDITION_BOX_CODES
+                : []),
             contents.productName,
             ...contents.tops.map(top => top.name),
             ...listBoxedParts(contents).flatMap(part => [part.name, ...part.aliases]),
@@ -83,16 +104,32 @@ export function createProductSearchIndex(
     )
 }
 
-/**
- * Searches by product code, product name, and the names and aliases of the parts inside. A whole
- * code returns only its product: the "16" of "BX 16" also matches every ratchet named 1-60.
- */
+function findMatchingContents(index: SearchIndex<BoxContents>, query: string): BoxContents[] {
+    const allContents = index.map(({ item }) => item)
+    const products = uniq(allContents.map(({ product }) => product))
+    const listContentsByCode = (text: string) => {
+        const product = findProductByCode(products, text)
+        return allContents.filter(contents => contents.product === product)
+    }
+    // A whole code comes first, because the "16" of "BX 16" also matches every ratchet named 1-60.
+    const codeMatches = listContentsByCode(query)
+    if (codeMatches.length > 0) {
+        return codeMatches
+    }
+    // A shop's title, such as "BX-23 Starter Phoenix Wing", has words that no product has.
+    const textMatches = querySearchIndex(index, query)
+    return textMatches.length > 0
+        ? textMatches
+        : uniq(query.split(/\s+/).flatMap(listContentsByCode))
+}
+
+/** Searches by product code, product name, and the names and aliases of the parts inside. */
 export function searchProducts(
     index: SearchIndex<BoxContents>,
     query: string,
 ): ProductSearchResult[] {
     const resultsByProduct = new Map<Product, ProductSearchResult>()
-    for (const contents of querySearchIndex(index, query)) {
+    for (const contents of findMatchingContents(index, query)) {
         const { product, productName } = contents
         const result = resultsByProduct.get(product) ?? {
             product,
@@ -102,10 +139,7 @@ export function searchProducts(
         result.possibleContents.push(contents)
         resultsByProduct.set(product, result)
     }
-    const results = [...resultsByProduct.values()]
-    const queryKey = getSearchKey(query)
-    const codeMatch = results.find(({ product }) => getSearchKey(product.code) === queryKey)
-    return codeMatch ? [codeMatch] : results
+    return [...resultsByProduct.values()]
 }
 
 /** Returns the codes of the products that can hold the part. */
@@ -114,4 +148,14 @@ export function listProductCodes(index: SearchIndex<BoxContents>, catalogPartId:
         listBoxedParts(item).some(part => part.id === catalogPartId),
     )
     return uniq(entries.map(({ item }) => item.product.code))
+}
+
+/** Returns the parts of `index` that the product with the code `text` can hold. */
+export function listPartsByProductCode(
+    index: SearchIndex<CatalogPart>,
+    products: readonly Product[],
+    text: string,
+): CatalogPart[] {
+    const partIds = findProductByCode(products, text)?.tops.flatMap(top => top.partIds)
+    return partIds ? index.map(({ item }) => item).filter(part => partIds.includes(part.id)) : []
 }

@@ -7,8 +7,12 @@ import {
 } from '@ripline/domain/catalogue/catalogueFilters'
 import { searchCatalogue } from '@ripline/domain/catalogue/catalogueSearch'
 import { DEFAULT_SORT, sortCatalogue } from '@ripline/domain/catalogue/catalogueSort'
+import { listPartsByProductCode } from '@ripline/domain/catalogue/productSearch'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
-import { selectCatalogueSearchIndex } from '@ripline/store/catalogue/catalogueSelectors'
+import {
+    selectCatalogueSearchIndex,
+    selectProducts,
+} from '@ripline/store/catalogue/catalogueSelectors'
 
 export type CatalogueQuery = ReturnType<typeof useCatalogueQuery>
 
@@ -21,6 +25,7 @@ export function useCatalogueQuery(
     initialFilters?: Partial<CatalogueFilters>,
 ) {
     const index = useAppSelector(selectCatalogueSearchIndex)
+    const products = useAppSelector(selectProducts)
     const [searchText, setSearchText] = useState('')
     const [filters, setFilters] = useState({ ...EMPTY_FILTERS, ...initialFilters })
     const [sort, setSort] = useState(DEFAULT_SORT)
@@ -32,10 +37,12 @@ export function useCatalogueQuery(
         () => filterCatalogue(sortedIndex, deferredFilters, ownedQuantities),
         [sortedIndex, deferredFilters, ownedQuantities],
     )
-    const parts = useMemo(
-        () => searchCatalogue(filteredIndex, deferredSearchText),
-        [filteredIndex, deferredSearchText],
-    )
+    const parts = useMemo(() => {
+        const matchingParts = searchCatalogue(filteredIndex, deferredSearchText)
+        return matchingParts.length > 0
+            ? matchingParts
+            : listPartsByProductCode(filteredIndex, products, deferredSearchText)
+    }, [filteredIndex, products, deferredSearchText])
 
     return {
         parts,

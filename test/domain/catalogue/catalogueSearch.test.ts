@@ -16,6 +16,7 @@ it.each([
     ['SWORD DRAN', 'Dran Sword'],
     ['ドランソード', 'Dran Sword'],
     ['drán swörd', 'Dran Sword'],
+    ['Hell’s Scythe', 'Hells Scythe'],
     ['9-60', '9-60'],
     ['９－６０', '9-60'],
     ['lf', 'Low Flat'],

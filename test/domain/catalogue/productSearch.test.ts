@@ -8,25 +8,47 @@ import { indexById } from '@ripline/domain/indexById'
 import { SAMPLE_CATALOG_PARTS } from '../../../dev/sampleCatalogue'
 import { findSamplePart, TEST_PRODUCTS } from '../../support/sampleCollection'
 
-const index = createProductSearchIndex(TEST_PRODUCTS, indexById(SAMPLE_CATALOG_PARTS))
+const createIndex = products => createProductSearchIndex(products, indexById(SAMPLE_CATALOG_PARTS))
+
+const index = createIndex(TEST_PRODUCTS)
 
 const listTopNames = ({ possibleContents }) =>
     possibleContents.map(({ tops }) => tops.map(top => top.name))
 
-it.each(['BX-23', 'bx23', ' bx 23 ', 'phoenix wing', 'Soar Phoenix'])(
+it.each(['BX-23', 'bx23', ' bx 23 ', 'phoenix wing', 'Soar Phoenix', 'Beyblade X BX-23 Starter'])(
     'finds BX-23 by %j',
     query => {
         expect(searchProducts(index, query).map(({ product }) => product.code)).toEqual(['BX-23'])
     },
 )
 
+it('finds a code that is typed without its leading zero', () => {
+    expect(searchProducts(index, 'ux3')).toMatchObject([{ product: { code: 'UX-03' } }])
+})
+
+it('finds a limited edition by the code on its box', () => {
+    const products = [TEST_PRODUCTS[0], { ...TEST_PRODUCTS[0], code: 'BXG-49' }]
+
+    expect(searchProducts(createIndex(products), 'BX-00 Dran Sword')).toMatchObject([
+        { product: { code: 'BXG-49' } },
+    ])
+})
+
+it('names a Random Booster with one possible top like any other', () => {
+    const booster = TEST_PRODUCTS.find(product => product.isRandomBooster)
+    const products = [{ ...booster, tops: booster.tops.slice(0, 1) }]
+
+    const [result] = searchProducts(createIndex(products), 'BX-14')
+
+    expect(result.productName).toBe('Random Booster Vol. 1')
+})
+
 it('returns only the product of a whole code', () => {
     const products = [{ ...TEST_PRODUCTS[0], code: 'BX-36' }, TEST_PRODUCTS[0]]
-    const ratchetIndex = createProductSearchIndex(products, indexById(SAMPLE_CATALOG_PARTS))
 
-    expect(searchProducts(ratchetIndex, 'bx 36').map(({ product }) => product.code)).toEqual([
-        'BX-36',
-    ])
+    expect(
+        searchProducts(createIndex(products), 'bx 36').map(({ product }) => product.code),
+    ).toEqual(['BX-36'])
 })
 
 it('puts every top of a set in one box', () => {

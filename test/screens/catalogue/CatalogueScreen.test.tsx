@@ -35,6 +35,16 @@ it('tells apart parts that share a name', async () => {
     expect(screen.getByText('Bit (Tip) · 4D · Metal')).toBeOnTheScreen()
 })
 
+it('lists the parts of a box for its product code', async () => {
+    await renderApp(await createPhoneWithRecords())
+    await openFromMenu('Catalogue')
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'BX-23')
+
+    expect(screen.getByText('3 parts')).toBeOnTheScreen()
+    expect(screen.getByText('Gear Flat')).toBeOnTheScreen()
+})
+
 it('counts the results while the filter sheet is open', async () => {
     await openCatalogue()
     await press('Filters')
