@@ -1,6 +1,5 @@
 import uniqBy from 'lodash/uniqBy'
 
-import type { CollectionPart } from '@ripline/domain/collection/collectionPart'
 import { LIMITS } from '@ripline/domain/limits.generated'
 import {
     cleanMultilineText,
@@ -9,8 +8,6 @@ import {
     validateTextLength,
 } from '@ripline/domain/text'
 import type { Combo, PartType } from '@ripline/types/records'
-
-import { suggestComboName } from './comboName'
 
 export type ComboFormValues = Pick<Combo, 'name' | 'partIds' | 'isFavorite' | 'notes'>
 
@@ -41,12 +38,6 @@ export function validateComboParts(parts: readonly { type: PartType }[]): string
     return uniqBy(parts, part => part.type).length < parts.length
         ? 'At most one part of each type'
         : undefined
-}
-
-export function suggestNameForParts(parts: readonly CollectionPart[]): string {
-    return suggestComboName(
-        parts.map(({ name, type, catalogPart }) => ({ name, type, code: catalogPart?.code })),
-    )
 }
 
 /** Shortens `name` so that the suffix fits the limit. */

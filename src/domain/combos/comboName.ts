@@ -1,28 +1,42 @@
+import type { CollectionPart } from '@ripline/domain/collection/collectionPart'
 import { LIMITS } from '@ripline/domain/limits.generated'
 import { truncateCodePoints } from '@ripline/domain/text'
-import type { PartType } from '@ripline/types/records'
+import type { CatalogPart } from '@ripline/types/records'
 
-interface NamedPart {
-    name: string
-    type: PartType
-    /** The catalogue's short form, such as "LF". Empty or absent when there is none. */
-    code?: string
+/** A custom part has no `code` or `generation`. */
+type NamedPart = Pick<CatalogPart, 'name' | 'type'> &
+    Partial<Pick<CatalogPart, 'code' | 'generation'>>
+
+/** Players of the other generations write every part's name in full. */
+const ABBREVIATED_GENERATIONS = ['X', 'Metal']
+
+/** Codes attach to "9-60", "M-85" or "D125", but not to a word. */
+const NUMBERED_RATCHET_PATTERN = /^[A-Z\d-]*\d$/
+
+function getAbbreviation(part: NamedPart | undefined): string {
+    return part?.code && ABBREVIATED_GENERATIONS.includes(part.generation ?? '') ? part.code : ''
 }
 
-/** Names a combo in players' notation: "Phoenix Wing 1-60R", or "Dran Brave S6-60V". */
+/**
+ * Names a combo in players' notation: "Phoenix Wing 1-60R", "Dran Brave S6-60V", or
+ * "Pegasus Blast ATr" when the ratchet is integrated into the blade or bit.
+ */
 export function suggestComboName(parts: readonly NamedPart[]): string {
     const [blade, other, ratchet, bit] = (['blade', 'other', 'ratchet', 'bit'] as const).map(type =>
         parts.find(part => part.type === type),
     )
-    // Codes are written together only around a ratchet such as "9-60"; other names stay apart.
-    const words =
-        ratchet && /^\w-\d+$/.test(ratchet.name)
-            ? [
-                  blade?.name,
-                  other?.code ? '' : other?.name,
-                  `${other?.code ?? ''}${ratchet.name}${bit?.code ?? ''}`,
-                  bit?.code ? '' : bit?.name,
-              ]
-            : [blade?.name, other?.name, ratchet?.name, bit?.name]
+    const canJoinCodes = !ratchet || NUMBERED_RATCHET_PATTERN.test(ratchet.name)
+    const otherCode = canJoinCodes ? getAbbreviation(other) : ''
+    const bitCode = canJoinCodes ? getAbbreviation(bit) : ''
+    const words = [
+        blade?.name,
+        otherCode ? '' : other?.name,
+        `${otherCode}${ratchet?.name ?? ''}${bitCode}`,
+        bitCode ? '' : bit?.name,
+    ]
     return truncateCodePoints(words.filter(Boolean).join(' '), LIMITS.Combo.name.maxLength).trim()
+}
+
+export function suggestNameForParts(parts: readonly CollectionPart[]): string {
+    return suggestComboName(parts.map(part => part.catalogPart ?? part))
 }

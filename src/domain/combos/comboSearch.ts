@@ -1,19 +1,21 @@
+import { listCollectionSearchTerms } from '@ripline/domain/collection/collectionSearch'
 import { createSearchMatcher, getSearchKey } from '@ripline/domain/text'
 
 import type { AssembledCombo } from './assembledCombo'
+import { suggestNameForParts } from './comboName'
 
-/** Keeps the combos whose name, or the name, code or alias of a part, matches `query`. */
+/** Searches by a combo's name, its notation ("9-60B"), or the name, code or alias of a part. */
 export function searchCombos<Item extends AssembledCombo>(
     combos: readonly Item[],
     query: string,
 ): Item[] {
     const matchesQuery = createSearchMatcher(query)
     return combos.filter(({ combo, parts }) => {
-        const partTerms = parts.flatMap(({ name, catalogPart }) => [
-            name,
-            catalogPart?.code ?? '',
-            ...(catalogPart?.aliases ?? []),
-        ])
-        return matchesQuery([combo.name, ...partTerms].map(getSearchKey).join(' '))
+        const terms = [
+            combo.name,
+            suggestNameForParts(parts),
+            ...parts.flatMap(listCollectionSearchTerms),
+        ]
+        return matchesQuery(terms.map(getSearchKey).join(' '))
     })
 }

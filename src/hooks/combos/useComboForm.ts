@@ -8,9 +8,9 @@ import {
     type ComboFormValues,
     EMPTY_COMBO_FORM,
     getCopyName,
-    suggestNameForParts,
     validateComboParts,
 } from '@ripline/domain/combos/comboForm'
+import { suggestNameForParts } from '@ripline/domain/combos/comboName'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { selectCollectionPartsById } from '@ripline/store/collection/collectionSelectors'
 import type { RootState } from '@ripline/store/types'
@@ -19,22 +19,25 @@ import type { PartType } from '@ripline/types/records'
 /** Sorted, so that picking the original part again makes the form clean. */
 const listPartIds = (parts: readonly { id: string }[]) => sortBy(parts.map(part => part.id))
 
-function getInitialValues(source: AssembledCombo | undefined, isCopy: boolean): ComboFormValues {
-    if (!source) {
-        return EMPTY_COMBO_FORM
-    }
-    const { name, isFavorite, notes } = source.combo
-    const partIds = listPartIds(source.parts)
-    return isCopy
-        ? { name: getCopyName(name), partIds, isFavorite: false, notes }
-        : { name, partIds, isFavorite, notes }
+function getSavedValues({ combo, parts }: AssembledCombo): ComboFormValues {
+    const { name, isFavorite, notes } = combo
+    return { name, partIds: listPartIds(parts), isFavorite, notes }
+}
+
+function getCopyValues(source: AssembledCombo): ComboFormValues {
+    return { ...getSavedValues(source), name: getCopyName(source.combo.name), isFavorite: false }
 }
 
 /** Holds the form that edits `source`, or a copy of it. Without `source` the form starts empty. */
 export function useComboForm(source: AssembledCombo | undefined, isCopy: boolean) {
     const store = useStore<RootState>()
     const partsById = useAppSelector(selectCollectionPartsById)
-    const form = useForm({ defaultValues: getInitialValues(source, isCopy) })
+    const form = useForm({
+        defaultValues: source && isCopy ? getCopyValues(source) : EMPTY_COMBO_FORM,
+        // A synced change updates the fields that the player has not touched.
+        values: source && !isCopy ? getSavedValues(source) : undefined,
+        resetOptions: { keepDirtyValues: true, keepErrors: true },
+    })
     const { control, formState } = form
     // It reads the store, because a part that the picker has just added has not been rendered yet.
     const findParts = (partIds: string[]) =>

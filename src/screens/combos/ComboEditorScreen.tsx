@@ -1,5 +1,5 @@
-import IconButton from '@ripline/components/atoms/IconButton'
 import Button from '@ripline/components/atoms/Button'
+import IconButton from '@ripline/components/atoms/IconButton'
 import Banner from '@ripline/components/molecules/Banner'
 import ConfirmDialog from '@ripline/components/molecules/ConfirmDialog'
 import FormTextField from '@ripline/components/molecules/FormTextField'
@@ -9,7 +9,7 @@ import { showSuccessToast } from '@ripline/components/molecules/toast'
 import ComboNameField from '@ripline/components/organisms/combos/ComboNameField'
 import ComboRecordSection from '@ripline/components/organisms/combos/ComboRecordSection'
 import ComboSlots from '@ripline/components/organisms/combos/ComboSlots'
-import { type ComboFormValues, validateComboNotes } from '@ripline/domain/combos/comboForm'
+import { validateComboNotes } from '@ripline/domain/combos/comboForm'
 import { LIMITS } from '@ripline/domain/limits.generated'
 import { cleanSingleLineText } from '@ripline/domain/text'
 import { useComboForm } from '@ripline/hooks/combos/useComboForm'
@@ -31,7 +31,8 @@ export default function ComboEditorScreen({ navigation, route }: RootScreenProps
     const analysis = useAppSelector(state => summary && selectComboAnalysis(state, summary.id))
     const { form, parts, partsError, hasChangedParts, suggestedName, setName, setSlot, getValues } =
         useComboForm(summary ?? summariesById.get(copiedComboId ?? ''), copiedComboId !== undefined)
-    const { discardDialogProps, allowRemoval } = useDiscardPrompt(form.formState.isDirty)
+    const { isDirty } = form.formState
+    const { discardDialogProps, allowRemoval } = useDiscardPrompt(isDirty)
     const historyDialog = useDisclosure()
     const deleteDialog = useDisclosure()
     const save = useSave()
@@ -52,15 +53,20 @@ export default function ComboEditorScreen({ navigation, route }: RootScreenProps
     const saveChanges = () => saveAndClose(saveCombo(getValues(), comboId), 'Combo saved')
 
     const hasHistory = Boolean(analysis?.appearanceCount || summary?.launchTotals.count)
-    const submit = form.handleSubmit(
-        hasHistory && hasChangedParts ? historyDialog.open : saveChanges,
-    )
+    const closeEditor = useSingleSubmit(navigation.goBack)
+    const submit = form.handleSubmit(() => {
+        // An unchanged combo is not stamped, so that it cannot beat another phone's pending edit.
+        if (summary && !isDirty && !summary.isIncomplete && !summary.combo.rejection) {
+            return closeEditor()
+        }
+        return hasHistory && hasChangedParts ? historyDialog.open() : saveChanges()
+    })
 
-    /** The new combo takes the suggested name unless the player has given it one of its own. */
-    const getNewComboValues = (): ComboFormValues => {
-        const values = getValues()
-        const name = cleanSingleLineText(values.name)
-        return { ...values, name: name === summary?.combo.name ? suggestedName : name }
+    // The new combo takes the suggested name unless the player has given it one of its own.
+    const typedName = cleanSingleLineText(getValues().name)
+    const newComboValues = {
+        ...getValues(),
+        name: typedName === summary?.combo.name ? suggestedName : typedName,
     }
 
     return (
@@ -126,15 +132,14 @@ export default function ComboEditorScreen({ navigation, route }: RootScreenProps
                     <ConfirmDialog
                         visible={historyDialog.isOpen}
                         title="Different parts"
-                        message={`“${
-                            summary.combo.name
-                        }” earned its record with its old parts. Save this build as “${
-                            getNewComboValues().name
-                        }” to keep the two records apart.`}
+                        message={
+                            `“${summary.combo.name}” earned its record with its old parts. ` +
+                            `Save this build as “${newComboValues.name}” to keep the two records apart.`
+                        }
                         confirmLabel="Save as new combo"
                         alternative={{ label: 'Change this combo', onPress: saveChanges }}
                         onConfirm={() =>
-                            saveAndClose(saveCombo(getNewComboValues()), 'Saved as a new combo')
+                            saveAndClose(saveCombo(newComboValues), 'Saved as a new combo')
                         }
                         onCancel={historyDialog.close}
                     />

@@ -7,7 +7,16 @@ import { selectMatches } from '@ripline/store/matches/matchSelectors'
 import { buildMatches } from '../../factories/matchRecords'
 import { battleFactory } from '../../factories/records'
 import { press } from '../../support/renderApp'
-import { ball, blade, openCombos, openWallCombo, pickPart, wallCombo } from './comboFixtures'
+import {
+    ball,
+    blade,
+    openCombos,
+    openWallCombo,
+    pickPart,
+    ratchet,
+    rush,
+    wallCombo,
+} from './comboFixtures'
 
 beforeEach(() => jest.useFakeTimers())
 
@@ -69,25 +78,25 @@ describe('a new combo', () => {
         await press('Save combo')
 
         expect(screen.getByText(/^Could not save/)).toBeOnTheScreen()
-        expect(getNameField()).toHaveDisplayValue('Wizard Rod Ball')
+        expect(getNameField()).toHaveDisplayValue('Wizard Rod B')
         warn.mockRestore()
     })
 })
 
 describe('the slot picker', () => {
     it.each([
-        ['lf', /^Add Low Flat/, 'Low Flat'],
-        ['Prototype', 'Add “Prototype” as a custom bit', 'Prototype'],
+        ['lf', /^Add Low Flat/, 'Low Flat', 'Wizard Rod LF'],
+        ['Prototype', 'Add “Prototype” as a custom bit', 'Prototype', 'Wizard Rod Prototype'],
     ])(
         'adds the missing part "%s" to the collection and picks it',
-        async (query, rowName, partName) => {
+        async (query, rowName, partName, expectedComboName) => {
             const phone = await openNewCombo()
             await press(/^Bit: /)
             fireEvent.changeText(screen.getByRole('searchbox'), query)
 
             await press(rowName)
 
-            expect(getNameField()).toHaveDisplayValue(`Wizard Rod ${partName}`)
+            expect(getNameField()).toHaveDisplayValue(expectedComboName)
             expect(phone.select(selectCollectionParts).at(-1)).toMatchObject({
                 name: partName,
                 type: 'bit',
@@ -229,4 +238,65 @@ it('does not count parts that a sync deletes while the editor is open', async ()
     await press('Save combo')
 
     expect(screen.getByText('At least 2 parts')).toBeOnTheScreen()
+})
+
+describe('a combo that a sync changes while the editor is open', () => {
+    const rushPartIds = [blade.id, ratchet.id, rush.id]
+
+    const receiveChanges = (phone, changes) =>
+        act(() =>
+            phone.storeRecords({
+                combos: [{ ...wallCombo, ...changes, updatedAt: '2026-07-01T00:00:00.000Z' }],
+            }),
+        )
+
+    it('keeps both the typed name and the synced parts and notes', async () => {
+        const phone = await openWallCombo()
+        fireEvent.changeText(getNameField(), 'Fortress')
+        await receiveChanges(phone, { partIds: rushPartIds, notes: 'Synced' })
+
+        await press('Save combo')
+
+        expect(phone.select(selectComboSummaries)).toMatchObject([
+            { combo: { name: 'Fortress', notes: 'Synced' }, parts: [{}, {}, { name: 'Rush' }] },
+        ])
+    })
+
+    it('keeps both the picked part and the synced name', async () => {
+        const phone = await openWallCombo()
+        await pickPart('Bit', 'Rush')
+        await receiveChanges(phone, { name: 'Synced' })
+
+        await press('Save combo')
+
+        expect(phone.select(selectComboSummaries)).toMatchObject([
+            { combo: { name: 'Synced' }, parts: [{}, {}, { name: 'Rush' }] },
+        ])
+    })
+
+    it('still asks before it discards the typed name', async () => {
+        const phone = await openWallCombo()
+        fireEvent.changeText(getNameField(), 'Fortress')
+        await receiveChanges(phone, { notes: 'Synced' })
+
+        await press('Back')
+
+        expect(screen.getByText('Discard changes?')).toBeOnTheScreen()
+    })
+})
+
+it('does not stamp a combo that is saved unchanged', async () => {
+    const phone = await openWallCombo()
+
+    await press('Save combo')
+
+    expect(phone.select(selectCombos)).toMatchObject([{ updatedAt: wallCombo.updatedAt }])
+})
+
+it('clears the incomplete mark of a combo that is saved unchanged', async () => {
+    const phone = await openWallCombo({ combos: [{ ...wallCombo, isIncomplete: true }] })
+
+    await press('Save combo')
+
+    expect(phone.select(selectCombos)).toMatchObject([{ isIncomplete: false }])
 })

@@ -59,6 +59,14 @@ it('finds a combo by the name of a part', async () => {
     expect(listComboNames()).toEqual(['Opener'])
 })
 
+it('finds a renamed combo by its notation', async () => {
+    await openCombos({ combos: [wallCombo, rushCombo] })
+
+    fireEvent.changeText(screen.getByRole('searchbox'), 'rod 9-60B')
+
+    expect(listComboNames()).toEqual(['The Wall'])
+})
+
 it('offers to clear a search without results', async () => {
     await openCombos({ combos: [wallCombo] })
     fireEvent.changeText(screen.getByRole('searchbox'), 'zzz')
