@@ -95,7 +95,6 @@ test('editor', async ({ account, phone, page, capture }) => {
 
     await page.getByRole('textbox', { name: "Opponent's combo" }).fill('wiz')
     await getRadio(page, 'Loss').click()
-    await getButton(page, 'Follow score').scrollIntoViewIfNeeded()
     await capture('editor-contradiction')
 
     await getButton(page, 'Close').click()
@@ -157,6 +156,7 @@ test('long names and a rejected match', async ({ account, phone, page, capture }
     await openFromMenu(page, 'Matches')
     await phone.injectRequestFault('PUT /sync', 'rejectRecords')
     await page.getByText(LONG_OPPONENT_NAME).click()
+    await pickScore(page, 4, 3)
     await saveMatch(page)
     await expect(page.getByRole('img', { name: 'Could not sync' })).toBeVisible()
     await capture('list-long-names')

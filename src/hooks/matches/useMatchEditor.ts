@@ -75,7 +75,9 @@ export function useMatchEditor({ mode, initialDraft }: MatchEditorOptions) {
     const submit = useSingleSubmit((onSaved: (savedDraft: MatchDraft) => void) =>
         form.handleSubmit(async validDraft => {
             savedMatchIdRef.current = validDraft.matchId
-            const outcome = await save((isNew ? saveNewMatch : saveEditedMatch)(validDraft))
+            const outcome = await save(
+                isNew ? saveNewMatch(validDraft) : saveEditedMatch(initialDraft, validDraft),
+            )
             if (!outcome.isSaved) {
                 savedMatchIdRef.current = null
                 return

@@ -1,14 +1,18 @@
+import isEqual from 'lodash/isEqual'
+
 import { getCalendarDate } from '@ripline/domain/dates'
+import { mergeDraftChanges } from '@ripline/domain/matches/draftMerge'
 import {
     buildMatchFields,
+    convertMatchToDraft,
     createMatchDraft,
     type MatchDraft,
 } from '@ripline/domain/matches/matchDraft'
+import type { RecordTransaction } from '@ripline/domain/records/RecordTransaction'
 import { stageOpponent } from '@ripline/store/opponents/stageOpponent'
-import type { AppThunk } from '@ripline/store/types'
+import type { AppThunk, RootState } from '@ripline/store/types'
 import { selectRecordById } from '@ripline/store/userData/userDataSelectors'
 import { saveRecords, saveUserValues } from '@ripline/store/userData/userDataThunks'
-import type { UserValues } from '@ripline/types/userValues'
 
 import { selectMatches } from './matchSelectors'
 
@@ -23,18 +27,32 @@ export const prepareNewMatch =
         return createMatchDraft({ ...previousMatch, date, myComboId }, opponentId)
     }
 
-const saveMatch = (draft: MatchDraft, values?: Partial<UserValues>) =>
-    saveRecords((transaction, state) => {
-        const opponentId =
-            draft.opponentId ?? stageOpponent(transaction, state, draft.newOpponentName).id
-        return transaction.create('matches', buildMatchFields(draft, opponentId), draft.matchId)
-    }, values)
+/** Creates the match of `draft`, or replaces or restores the one with its `matchId`. */
+function stageMatch(transaction: RecordTransaction, state: RootState, draft: MatchDraft) {
+    const opponentId =
+        draft.opponentId ?? stageOpponent(transaction, state, draft.newOpponentName).id
+    return transaction.create('matches', buildMatchFields(draft, opponentId), draft.matchId)
+}
 
 /** Stores the match and its new opponent, and clears the unfinished match, in one transaction. */
-export const saveNewMatch = (draft: MatchDraft) => saveMatch(draft, { unfinishedMatch: null })
+export const saveNewMatch = (draft: MatchDraft) =>
+    saveRecords((transaction, state) => stageMatch(transaction, state, draft), {
+        unfinishedMatch: null,
+    })
 
-/** Leaves the unfinished match, which is another match, as it is. */
-export const saveEditedMatch = (draft: MatchDraft) => saveMatch(draft)
+/** Writes only the differences between `initial` and `edited`, so that synced changes survive. */
+export const saveEditedMatch = (initial: MatchDraft, edited: MatchDraft) =>
+    saveRecords((transaction, state) => {
+        const match = selectRecordById(state, 'matches', edited.matchId)
+        if (!match) {
+            return stageMatch(transaction, state, edited)
+        }
+        const stored = convertMatchToDraft(match)
+        const merged = mergeDraftChanges({ initial, edited, stored })
+        // An unchanged write would still beat an edit that another phone has yet to upload.
+        const isUnchanged = isEqual(merged, stored) && !match.rejection
+        return isUnchanged ? match : stageMatch(transaction, state, merged)
+    })
 
 export const deleteMatch = (matchId: string) =>
     saveRecords((transaction, state) => {

@@ -218,6 +218,24 @@ describe('a saved match', () => {
         expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Typed here')
     })
 
+    it('keeps a score that changed underneath when it saves the notes', async () => {
+        const phone = await openSavedMatch()
+        await typeText('Notes', 'Typed here')
+        await act(() => editMatch(phone, match, { theirPoints: 3 }))
+
+        await press('Save match')
+
+        expect(phone.select(selectMatches)).toMatchObject([{ notes: 'Typed here', theirPoints: 3 }])
+    })
+
+    it('is not written when nothing was edited', async () => {
+        const phone = await openSavedMatch()
+
+        await press('Save match')
+
+        expect(phone.select(selectMatches)).toMatchObject([{ updatedAt: match.updatedAt }])
+    })
+
     it('asks before it discards an edit', async () => {
         await openSavedMatch()
         await typeText('Notes', 'Typed here')

@@ -124,6 +124,11 @@ describe('saveNewMatch', () => {
 })
 
 describe('saveEditedMatch', () => {
+    function saveEdit(match, changes = {}) {
+        const initialDraft = convertMatchToDraft(match)
+        return phone.dispatch(saveEditedMatch(initialDraft, { ...initialDraft, ...changes }))
+    }
+
     it("keeps the order of one day's matches on both phones", async () => {
         const savedMatches = []
         for (const notes of ['first', 'second', 'third']) {
@@ -134,9 +139,7 @@ describe('saveEditedMatch', () => {
         const secondPhone = await createSecondPhone(phone)
         phone.clockOffsetMs += 60_000
 
-        await phone.dispatch(
-            saveEditedMatch({ ...convertMatchToDraft(savedMatches[0]), notes: 'edited' }),
-        )
+        await saveEdit(savedMatches[0], { notes: 'edited' })
         await phone.sync()
         await secondPhone.sync()
 
@@ -149,7 +152,7 @@ describe('saveEditedMatch', () => {
         const unfinishedMatch = buildDraft()
         await phone.dispatch(storeUnfinishedMatch(unfinishedMatch))
 
-        await phone.dispatch(saveEditedMatch(convertMatchToDraft(match)))
+        await saveEdit(match, { notes: 'typed' })
 
         expect(phone.select(selectUnfinishedMatch)).toEqual(unfinishedMatch)
     })
@@ -158,7 +161,7 @@ describe('saveEditedMatch', () => {
         const match = await phone.dispatch(saveNewMatch(buildDraft()))
         await phone.dispatch(deleteMatch(match.id))
 
-        await phone.dispatch(saveEditedMatch({ ...convertMatchToDraft(match), notes: 'typed' }))
+        await saveEdit(match, { notes: 'typed' })
 
         expect(listMatchNotes(phone)).toEqual(['typed'])
     })
