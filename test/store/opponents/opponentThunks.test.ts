@@ -1,4 +1,7 @@
+import { createMatchDraft } from '@ripline/domain/matches/matchDraft'
+import { selectUnfinishedMatch } from '@ripline/store/matches/matchEditorSelectors'
 import { selectMatches } from '@ripline/store/matches/matchSelectors'
+import { storeUnfinishedMatch } from '@ripline/store/matches/matchThunks'
 import { selectOpponents } from '@ripline/store/opponents/opponentSelectors'
 import {
     addOpponent,
@@ -47,4 +50,15 @@ it('shows a merge on another phone with every match', async () => {
         target.id,
         target.id,
     ])
+})
+
+it('moves the unfinished match to the opponent that a merge keeps', async () => {
+    const phone = await createSignedInPhone()
+    const source = await phone.dispatch(addOpponent('Jordy'))
+    const target = await phone.dispatch(addOpponent('Jordan'))
+    await phone.dispatch(storeUnfinishedMatch(createMatchDraft({ date: '2027-01-09' }, source.id)))
+
+    await phone.dispatch(mergeOpponents(source, target, ''))
+
+    expect(phone.select(selectUnfinishedMatch)).toMatchObject({ opponentId: target.id })
 })
