@@ -146,6 +146,17 @@ describe('the analysis notes', () => {
         expect(screen.getByText('Attacks when behind.')).toBeOnTheScreen()
     })
 
+    it('follow an edit from another phone until the player types', async () => {
+        const phone = await openJordan()
+        await press('Edit analysis')
+
+        await act(() =>
+            phone.storeRecords({ opponents: [{ ...jordan, analysis: 'Typed there.' }] }),
+        )
+
+        expect(screen.getByLabelText('Notes on Jordan')).toHaveDisplayValue('Typed there.')
+    })
+
     it('can take in an edit from another phone without losing the typed text', async () => {
         const phone = await openJordan()
         await press('Edit analysis')

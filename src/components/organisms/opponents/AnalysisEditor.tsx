@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useEffect } from 'react'
 import { useForm } from 'react-hook-form'
 
 import Button from '@ripline/components/atoms/Button'
@@ -38,13 +38,20 @@ export default function AnalysisEditor({
     onSaved,
     children,
 }: AnalysisEditorProps) {
-    const [loadedAnalysis, setLoadedAnalysis] = useState(storedAnalysis)
-    const { control, handleSubmit, formState, getValues, setValue } = useForm({
+    const { control, handleSubmit, formState, getValues, setValue, reset } = useForm({
         defaultValues: { analysis: storedAnalysis },
         mode: 'onChange',
     })
-    const { discardDialogProps, allowRemoval } = useDiscardPrompt(formState.isDirty)
+    const { isDirty, isSubmitting, defaultValues } = formState
+    const { discardDialogProps, allowRemoval } = useDiscardPrompt(isDirty)
     const save = useSave()
+    const isOutdated = storedAnalysis !== defaultValues?.analysis && !isSubmitting
+
+    useEffect(() => {
+        if (isOutdated && !isDirty) {
+            reset({ analysis: storedAnalysis })
+        }
+    }, [isOutdated, isDirty, storedAnalysis, reset])
 
     const saveAndClose = useSingleSubmit(async ({ analysis }: { analysis: string }) => {
         if ((await save(createSaveThunk(analysis))).isSaved) {
@@ -53,12 +60,12 @@ export default function AnalysisEditor({
         }
     })
     const includeStoredAnalysis = () => {
-        const typedAnalysis = formState.isDirty ? getValues('analysis') : ''
+        const typedAnalysis = getValues('analysis')
+        reset({ analysis: storedAnalysis })
         setValue('analysis', joinAnalyses([typedAnalysis, storedAnalysis]), {
             shouldDirty: true,
             shouldValidate: true,
         })
-        setLoadedAnalysis(storedAnalysis)
     }
 
     return (
@@ -68,7 +75,7 @@ export default function AnalysisEditor({
             footer={<Button label={saveLabel} onPress={handleSubmit(saveAndClose)} />}
         >
             {children}
-            {storedAnalysis !== loadedAnalysis && !formState.isSubmitting && (
+            {isOutdated && isDirty && (
                 <Banner
                     tone="warning"
                     message="These notes changed on another phone."
