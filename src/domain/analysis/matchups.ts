@@ -1,3 +1,5 @@
+import compact from 'lodash/compact'
+
 import {
     compareBestFirst,
     invertCounts,
@@ -71,19 +73,19 @@ export function calculateMatchups(
     }
 
     for (const { match, battles, isResultCredited } of appearances) {
-        const matchups = new Set<Matchup>()
+        // Null stands for a blade that was not named.
+        const matchups = new Set<Matchup | null>()
         for (const { opponentComboText, winner } of battles) {
             const matchup = getOrCreateMatchup(opponentComboText || match.opponentComboText)
+            matchups.add(matchup)
             if (matchup) {
                 matchup.battleCounts[winner === 'me' ? 'winCount' : 'lossCount'] += 1
-                matchups.add(matchup)
             }
         }
-        const soleMatchup = battles.length === 0 && getOrCreateMatchup(match.opponentComboText)
-        if (soleMatchup) {
-            matchups.add(soleMatchup)
+        if (battles.length === 0) {
+            matchups.add(getOrCreateMatchup(match.opponentComboText))
         }
-        for (const matchup of matchups) {
+        for (const matchup of compact([...matchups])) {
             matchup.matchCount += 1
             if (isResultCredited && matchups.size === 1) {
                 matchup.resultCounts[COUNT_NAMES[match.result]] += 1

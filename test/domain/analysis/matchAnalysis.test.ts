@@ -54,6 +54,17 @@ describe('a match with several combos', () => {
         expect(formatResultCounts(analyzeCombo([deckMatch], 'b').battleCounts)).toBe('0–1')
     })
 
+    it('does not give the result to the only blade that was named', () => {
+        const battles = ['Wizard Rod', ''].map(opponentComboText =>
+            battleFactory.build({ opponentComboText }),
+        )
+        const match = matchFactory.build({ opponentComboText: '', battles })
+
+        expect(analyzeMatches([match]).matchups.map(getPrimaryRecord)).toMatchObject([
+            { unit: 'battles' },
+        ])
+    })
+
     it('gives each opposing blade a record in battles', () => {
         const records = analyzeMatches([deckMatch]).matchups.map(matchup => [
             matchup.name,
