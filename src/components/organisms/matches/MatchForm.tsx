@@ -18,6 +18,7 @@ import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { useDisclosure } from '@ripline/hooks/useDisclosure'
 import { selectRecordById } from '@ripline/store/userData/userDataSelectors'
 
+import ContradictionBanner from './ContradictionBanner'
 import DateAndEventFields from './DateAndEventFields'
 import MyComboSection from './MyComboSection'
 import OpponentComboField from './OpponentComboField'
@@ -70,16 +71,19 @@ export default function MatchForm({ isNew, actions, onOpenBattles }: MatchFormPr
             }
             banner={<RejectionBanner record={storedMatch} />}
             footer={
-                <ButtonRow>
-                    {isNew && (
-                        <Button
-                            variant="secondary"
-                            label="Save and next"
-                            onPress={actions.saveAndStartNext}
-                        />
-                    )}
-                    <Button label="Save match" onPress={actions.saveAndClose} />
-                </ButtonRow>
+                <>
+                    <ContradictionBanner />
+                    <ButtonRow>
+                        {isNew && (
+                            <Button
+                                variant="secondary"
+                                label="Save and next"
+                                onPress={actions.saveAndStartNext}
+                            />
+                        )}
+                        <Button label="Save match" onPress={actions.saveAndClose} />
+                    </ButtonRow>
+                </>
             }
         >
             <DateAndEventFields />

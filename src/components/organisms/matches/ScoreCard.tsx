@@ -7,7 +7,7 @@ import { RESULT_LABELS } from '@ripline/components/atoms/ResultBadge'
 import SegmentedControl from '@ripline/components/atoms/SegmentedControl'
 import Banner from '@ripline/components/molecules/Banner'
 import { calculateScore } from '@ripline/domain/matches/battleScoring'
-import { findContradictedResult, getDraftResult } from '@ripline/domain/matches/matchDraft'
+import { getDraftResult } from '@ripline/domain/matches/matchDraft'
 import { formatScore } from '@ripline/domain/matches/matchLabels'
 import { useMatchDraft } from '@ripline/hooks/matches/useMatchDraft'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
@@ -25,7 +25,6 @@ export default function ScoreCard() {
     const { draft, errors, editDraft } = useMatchDraft()
     const opponentName = useAppSelector(state => selectDraftOpponentName(state, draft))
     const { myPoints, theirPoints, battles } = draft
-    const contradictedResult = findContradictedResult(draft)
     const battleScore = calculateScore(battles)
     const contradictsBattles =
         battles.length > 0 && !isEqual(battleScore, { myPoints, theirPoints })
@@ -51,18 +50,6 @@ export default function ScoreCard() {
                 value={theirPoints}
                 onChange={points => editDraft(() => ({ theirPoints: points }))}
             />
-            {contradictedResult && (
-                <Banner
-                    tone="warning"
-                    message={`${formatScore(
-                        draft,
-                    )} would be a ${contradictedResult}. Keep the result if it was a forfeit.`}
-                    action={{
-                        label: 'Follow score',
-                        onPress: () => editDraft(() => ({ chosenResult: null })),
-                    }}
-                />
-            )}
             {contradictsBattles && (
                 <Banner
                     message={`The battles add up to ${formatScore(battleScore)}.`}
