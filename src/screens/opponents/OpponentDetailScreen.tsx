@@ -49,6 +49,7 @@ export default function OpponentDetailScreen({
                     <MatchRow
                         match={item}
                         titleField="date"
+                        showsNotes
                         isFirst={index === 0}
                         isLast={index === matches.length - 1}
                     />

@@ -103,6 +103,14 @@ describe('the detail', () => {
         expect(screen.getByLabelText('Spin 0, Over 0, Burst 0, Xtreme 2')).toBeOnTheScreen()
     })
 
+    it('shows the notes of past matches', async () => {
+        await openJordan({
+            matches: buildMatches('L', { opponentId: jordan.id, notes: 'Flew out' }),
+        })
+
+        expect(screen.getByText('Flew out')).toBeOnTheScreen()
+    })
+
     it('changes the case of a name without offering a merge', async () => {
         await openJordan()
         await chooseAction('Rename')

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { memo } from 'react'
 
+import Icon from '@ripline/components/atoms/Icon'
 import ResultBadge from '@ripline/components/atoms/ResultBadge'
 import SyncMark from '@ripline/components/atoms/SyncMark'
 import Text from '@ripline/components/atoms/Text'
@@ -17,7 +18,7 @@ interface MatchRowProps {
     match: Local<Match>
     /** `date` shows the day and the event, for a list of one opponent's matches. */
     titleField?: 'opponent' | 'date'
-    /** Adds the notes under the combos, to show what a search found. */
+    /** Shows the start of the notes under the combos, instead of an icon. */
     showsNotes?: boolean
     isFirst?: boolean
     isLast?: boolean
@@ -28,6 +29,7 @@ function MatchRow({ match, titleField = 'opponent', showsNotes, isFirst, isLast 
     const navigation = useNavigation()
     const combosById = useAppSelector(selectAssembledCombosById)
     const opponentsById = useAppSelector(selectOpponentsById)
+    const hasNotes = match.notes !== ''
     return (
         <ListRow
             isFirst={isFirst}
@@ -38,12 +40,17 @@ function MatchRow({ match, titleField = 'opponent', showsNotes, isFirst, isLast 
                     ? getOpponentLabel(opponentsById, match.opponentId)
                     : joinDetails([formatDay(match.date), match.eventName])
             }
-            badge={<SyncMark synced={match.synced} rejection={match.rejection} />}
+            badge={
+                <>
+                    {hasNotes && !showsNotes && <Icon name="note-text-outline" size={16} />}
+                    <SyncMark synced={match.synced} rejection={match.rejection} />
+                </>
+            }
             subtitle={formatMatchup(combosById, match)}
             value={formatScore(match)}
             onPress={() => navigation.navigate('MatchEditor', { matchId: match.id })}
         >
-            {showsNotes && match.notes !== '' && (
+            {hasNotes && showsNotes && (
                 <Text variant="secondary" color="text" numberOfLines={2}>
                     {match.notes}
                 </Text>

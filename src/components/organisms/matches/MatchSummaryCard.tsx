@@ -1,11 +1,12 @@
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import Badge from '@ripline/components/atoms/Badge'
 import Card from '@ripline/components/atoms/Card'
 import Text from '@ripline/components/atoms/Text'
 import RecentForm from '@ripline/components/molecules/RecentForm'
 import Statistic from '@ripline/components/molecules/Statistic'
-import { formatMatchCount, formatPercent, joinDetails } from '@ripline/domain/format'
+import { formatMatchCount, formatPercent } from '@ripline/domain/format'
 import {
     calculateWinRate,
     countResults,
@@ -26,10 +27,6 @@ interface MatchSummaryCardProps {
 function MatchSummaryCard({ matches, comboId }: MatchSummaryCardProps) {
     const counts = countResults(matches)
     const sharedCount = comboId ? matches.filter(match => match.myComboId !== comboId).length : 0
-    const footnote = joinDetails([
-        hasFewMatches(counts) && 'Few matches',
-        sharedCount > 0 && `Includes ${formatMatchCount(sharedCount)} shared with other combos`,
-    ])
     return (
         <Card style={styles.card}>
             <View style={styles.row}>
@@ -37,9 +34,16 @@ function MatchSummaryCard({ matches, comboId }: MatchSummaryCardProps) {
                     <Statistic label="Win rate" value={formatPercent(calculateWinRate(counts))} />
                     <Statistic label="Record" value={formatResultCounts(counts)} />
                 </View>
-                <RecentForm results={getRecentForm(matches)} />
+                <View style={styles.form}>
+                    {hasFewMatches(counts) && <Badge label="Few matches" />}
+                    <RecentForm results={getRecentForm(matches)} />
+                </View>
             </View>
-            {footnote !== '' && <Text variant="secondary">{footnote}</Text>}
+            {sharedCount > 0 && (
+                <Text variant="secondary">{`Includes ${formatMatchCount(
+                    sharedCount,
+                )} shared with other combos`}</Text>
+            )}
         </Card>
     )
 }
@@ -47,6 +51,7 @@ function MatchSummaryCard({ matches, comboId }: MatchSummaryCardProps) {
 const styles = StyleSheet.create({
     card: { gap: spacing.sm },
     figures: { flexDirection: 'row', gap: spacing.xl },
+    form: { alignItems: 'flex-end', gap: spacing.xs },
     row: {
         flexDirection: 'row',
         flexWrap: 'wrap',
