@@ -11,7 +11,7 @@ export async function pickScore(page: Page, myPoints: number, theirPoints: numbe
 }
 
 export async function addOpponent(page: Page, name: string) {
-    await page.getByRole('button', { name: /add an opponent/i }).click()
+    await getButton(page, 'Add an opponent').click()
     await page.getByRole('searchbox', { name: 'Search or add a name' }).fill(name)
     await getButton(page, `Add “${name}”`).click()
 }

@@ -82,7 +82,7 @@ test('editor', async ({ account, phone, page, capture }) => {
     await phone.launch(account)
     await openNewMatch(page)
     await page.getByRole('textbox', { name: 'Event' }).fill('Winter Open')
-    await getButton(page, 'Find or add an opponent').click()
+    await getButton(page, 'Find an opponent').click()
     await page.getByRole('searchbox').fill('Le')
     await capture('opponent-picker')
 
@@ -92,6 +92,12 @@ test('editor', async ({ account, phone, page, capture }) => {
     await getButton(page, 'Use Dran Buster 1-60LF').click()
     await pickScore(page, 4, 1)
     await capture('editor')
+
+    await getRadio(page, 'Mika Tanaka').click()
+    await getButton(page, 'Your notes').click()
+    await capture('editor-analysis')
+    await getButton(page, 'Close Notes on Mika Tanaka').click()
+    await getRadio(page, 'Leo Martins').click()
 
     await page.getByRole('textbox', { name: "Opponent's combo" }).fill('wiz')
     await getRadio(page, 'Loss').click()

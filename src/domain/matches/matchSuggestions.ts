@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy'
 import uniqBy from 'lodash/uniqBy'
 
 import {
@@ -5,14 +6,22 @@ import {
     searchCatalogue,
 } from '@ripline/domain/catalogue/catalogueSearch'
 import { createSearchMatcher, getLabelKey, getSearchKey } from '@ripline/domain/text'
-import type { Match } from '@ripline/types/records'
+import type { CatalogPart, Match } from '@ripline/types/records'
 
 const MAX_BLADE_SUGGESTION_COUNT = 20
 
 export interface ComboSuggestion {
     text: string
-    /** "Played before", or the generation and series of a catalogue blade. */
-    description: string
+    /** Null for a combo that the opponent played before. */
+    catalogPart: CatalogPart | null
+}
+
+interface SuggestionSources {
+    /** What this opponent played, the last first. */
+    playedTexts: readonly string[]
+    /** The search keys of what any opponent played recently. */
+    recentComboKeys: readonly string[]
+    catalogueIndex: CatalogueSearchIndex
 }
 
 /** Puts `items` in the order in which their ids first occur in `usedIds`. Unused items follow. */
@@ -32,7 +41,7 @@ export function sortByFirstUse<Item extends { id: string }>(
     return [...usedItems, ...unusedItemsById.values()]
 }
 
-/** Returns the distinct combos that an opponent played in `matches`, in their order. */
+/** Returns the distinct combos that opponents played in `matches`, in their order. */
 export function listPlayedComboTexts(
     matches: readonly Pick<Match, 'opponentComboText' | 'battles'>[],
 ): string[] {
@@ -42,19 +51,30 @@ export function listPlayedComboTexts(
     return uniqBy(texts.filter(Boolean), getLabelKey)
 }
 
+/** Lists the blades that the player met recently before the others. */
+function searchBlades({ recentComboKeys, catalogueIndex }: SuggestionSources, query: string) {
+    const blades = searchCatalogue(catalogueIndex, query)
+        .filter(part => part.type === 'blade')
+        .slice(0, MAX_BLADE_SUGGESTION_COUNT)
+    return sortBy(blades, blade => {
+        const bladeKey = getSearchKey(blade.name)
+        return !recentComboKeys.some(comboKey => comboKey.startsWith(bladeKey))
+    })
+}
+
 /** Suggests the `playedTexts` that match `query`, then catalogue blades once `query` has text. */
 export function suggestOpponentCombos(
-    playedTexts: readonly string[],
-    catalogueIndex: CatalogueSearchIndex,
+    sources: SuggestionSources,
     query: string,
 ): ComboSuggestion[] {
     const matchesQuery = createSearchMatcher(query)
-    const playedSuggestions = playedTexts
-        .filter(text => matchesQuery(getSearchKey(text)))
-        .map(text => ({ text, description: 'Played before' }))
-    const bladeSuggestions = (query.trim() === '' ? [] : searchCatalogue(catalogueIndex, query))
-        .filter(part => part.type === 'blade')
-        .slice(0, MAX_BLADE_SUGGESTION_COUNT)
-        .map(part => ({ text: part.name, description: `${part.generation} · ${part.series}` }))
-    return uniqBy([...playedSuggestions, ...bladeSuggestions], ({ text }) => getLabelKey(text))
+    const playedTexts = sources.playedTexts.filter(text => matchesQuery(getSearchKey(text)))
+    const blades = query.trim() === '' ? [] : searchBlades(sources, query)
+    return uniqBy(
+        [
+            ...playedTexts.map(text => ({ text, catalogPart: null })),
+            ...blades.map(catalogPart => ({ text: catalogPart.name, catalogPart })),
+        ],
+        ({ text }) => getLabelKey(text),
+    )
 }

@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy'
+
 import { compareBestFirst, invertCounts } from '@ripline/domain/matches/resultCounts'
 import { compareMatchesNewestFirst, compareOldestFirst } from '@ripline/domain/records/recordOrder'
 import { compareNames, createSearchMatcher, getSearchKey } from '@ripline/domain/text'
@@ -31,10 +33,15 @@ export function sortOpponents(
     )
 }
 
+/** Names that start with `query` come first: "le" lists Leo before Elena. */
 export function searchOpponents(
     summaries: readonly OpponentSummary[],
     query: string,
 ): OpponentSummary[] {
     const matchesQuery = createSearchMatcher(query)
-    return summaries.filter(({ opponent }) => matchesQuery(getSearchKey(opponent.name)))
+    const queryKey = getSearchKey(query)
+    return sortBy(
+        summaries.filter(({ opponent }) => matchesQuery(getSearchKey(opponent.name))),
+        ({ opponent }) => !getSearchKey(opponent.name).startsWith(queryKey),
+    )
 }

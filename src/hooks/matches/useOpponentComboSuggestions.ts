@@ -7,6 +7,7 @@ import {
 } from '@ripline/domain/matches/matchSuggestions'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { selectCatalogueSearchIndex } from '@ripline/store/catalogue/catalogueSelectors'
+import { selectRecentOpposingComboKeys } from '@ripline/store/matches/matchEditorSelectors'
 import { selectMatchesByOpponentId } from '@ripline/store/matches/matchSelectors'
 
 /** Returns a function that suggests opposing combos for typed text, the last played first. */
@@ -15,6 +16,7 @@ export function useOpponentComboSuggestions(
     battles?: MatchDraft['battles'],
 ) {
     const catalogueIndex = useAppSelector(selectCatalogueSearchIndex)
+    const recentComboKeys = useAppSelector(selectRecentOpposingComboKeys)
     const matches = useAppSelector(state =>
         opponentId === null ? undefined : selectMatchesByOpponentId(state)[opponentId],
     )
@@ -27,7 +29,8 @@ export function useOpponentComboSuggestions(
         [battles, matches],
     )
     return useCallback(
-        (query: string) => suggestOpponentCombos(playedTexts, catalogueIndex, query),
-        [playedTexts, catalogueIndex],
+        (query: string) =>
+            suggestOpponentCombos({ playedTexts, recentComboKeys, catalogueIndex }, query),
+        [playedTexts, recentComboKeys, catalogueIndex],
     )
 }

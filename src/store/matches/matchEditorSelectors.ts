@@ -3,8 +3,9 @@ import sortBy from 'lodash/sortBy'
 
 import type { MatchDraft } from '@ripline/domain/matches/matchDraft'
 import { getOpponentLabel } from '@ripline/domain/matches/matchLabels'
-import { sortByFirstUse } from '@ripline/domain/matches/matchSuggestions'
+import { listPlayedComboTexts, sortByFirstUse } from '@ripline/domain/matches/matchSuggestions'
 import { sortOpponents } from '@ripline/domain/opponents/opponentList'
+import { getSearchKey } from '@ripline/domain/text'
 import { selectCombos } from '@ripline/store/combos/comboSelectors'
 import {
     selectOpponentsById,
@@ -14,6 +15,8 @@ import type { RootState } from '@ripline/store/types'
 import { selectUserValues } from '@ripline/store/userData/userDataSelectors'
 
 import { selectMatches } from './matchSelectors'
+
+const RECENT_MATCH_COUNT = 50
 
 export const selectUnfinishedMatch = (state: RootState) => selectUserValues(state).unfinishedMatch
 
@@ -35,4 +38,9 @@ export const selectRecentCombos = createSelector([selectCombos, selectMatches], 
         sortBy([...combos].reverse(), combo => !combo.isFavorite),
         matches.flatMap(match => [match, ...match.battles].map(({ myComboId }) => myComboId)),
     ),
+)
+
+/** The search keys of the opposing combos in the latest matches. */
+export const selectRecentOpposingComboKeys = createSelector(selectMatches, matches =>
+    listPlayedComboTexts(matches.slice(0, RECENT_MATCH_COUNT)).map(getSearchKey),
 )

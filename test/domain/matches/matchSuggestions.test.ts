@@ -13,10 +13,15 @@ const catalogueIndex = createCatalogueSearchIndex([
     catalogPartFactory.build({ name: 'Wizard Chip', type: 'other' }),
 ])
 
-const suggestTexts = query =>
-    suggestOpponentCombos(['Shark Edge', 'Wizard Rod'], catalogueIndex, query).map(
-        ({ text }) => text,
-    )
+function suggestTexts(query, sourceOverrides = {}) {
+    const sources = {
+        playedTexts: ['Shark Edge', 'Wizard Rod'],
+        recentComboKeys: [],
+        catalogueIndex,
+        ...sourceOverrides,
+    }
+    return suggestOpponentCombos(sources, query).map(({ text }) => text)
+}
 
 it('suggests only played combos before the player types', () => {
     expect(suggestTexts('')).toEqual(['Shark Edge', 'Wizard Rod'])
@@ -24,6 +29,15 @@ it('suggests only played combos before the player types', () => {
 
 it('suggests played combos before the other catalogue blades', () => {
     expect(suggestTexts('wiz')).toEqual(['Wizard Rod', 'Wizard Arrow'])
+})
+
+it.each([
+    ['wizardrod960b', ['Wizard Rod', 'Wizard Arrow']],
+    ['wizardarrow', ['Wizard Arrow', 'Wizard Rod']],
+])('suggests the blade of the recently met combo %s first', (comboKey, expectedTexts) => {
+    expect(suggestTexts('wiz', { playedTexts: [], recentComboKeys: [comboKey] })).toEqual(
+        expectedTexts,
+    )
 })
 
 it('lists each played combo once, including those of battles', () => {

@@ -29,3 +29,12 @@ it.each([
 it('searches names ignoring case and accents', () => {
     expect(searchOpponents(summaries, ' ZOE').map(({ opponent }) => opponent.name)).toEqual(['Zoé'])
 })
+
+it('lists names that start with the query first', () => {
+    const similarSummaries = ['Elena', 'Leo'].map(name => buildSummary(name, '', ''))
+
+    expect(searchOpponents(similarSummaries, 'le').map(({ opponent }) => opponent.name)).toEqual([
+        'Leo',
+        'Elena',
+    ])
+})

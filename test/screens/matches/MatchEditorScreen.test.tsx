@@ -75,7 +75,7 @@ describe('a new match', () => {
 
     it('creates a typed opponent only with the match', async () => {
         const phone = await openNewMatch()
-        await press('Find or add an opponent')
+        await press('Add an opponent')
         await typeText('Search or add a name', 'Noor')
         await press('Add “Noor”')
         await pickScore(4, 1)
@@ -92,12 +92,24 @@ describe('a new match', () => {
 
     it('does not offer to add a name that exists in another case', async () => {
         await openNewMatch()
-        await press('Find or add an opponent')
+        await press('Find an opponent')
 
         await typeText('Search or add a name', ' jordan ')
 
         expect(screen.queryByText(/^Add “/)).toBeNull()
         expect(screen.getByRole('button', { name: /Jordan/ })).toBeOnTheScreen()
+    })
+
+    it('shows the analysis of the chosen opponent on request', async () => {
+        const phone = await openNewMatch()
+        await act(() =>
+            phone.storeRecords({ opponents: [{ ...jordan, analysis: 'Launches soft' }] }),
+        )
+        await press('Jordan', 'radio')
+
+        await press('Your notes')
+
+        expect(screen.getByText('Launches soft')).toBeOnTheScreen()
     })
 
     it('suggests what the opponent played before', async () => {

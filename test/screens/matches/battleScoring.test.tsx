@@ -81,6 +81,17 @@ it('points out edited points that differ from the battles', async () => {
     expect(screen.getByText('The battles add up to 5–0.')).toBeOnTheScreen()
 })
 
+it("clears the opponent's combo with Not known", async () => {
+    await press(/^Their combo:/)
+    await typeText('Type a blade or the whole combo', 'Shark Edge')
+    await press('Use “Shark Edge”')
+
+    await press(/^Their combo:/)
+    await press(/Not known/)
+
+    expect(screen.queryByText('Shark Edge')).toBeNull()
+})
+
 it("credits each battle of a 3-on-3 to that battle's combos", async () => {
     await press(/^Their combo:/)
     await typeText('Type a blade or the whole combo', 'Shark Edge')

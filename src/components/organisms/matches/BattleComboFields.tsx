@@ -1,20 +1,15 @@
 import { StyleSheet, View } from 'react-native'
 
-import ListRow from '@ripline/components/molecules/ListRow'
-import PickerSheet from '@ripline/components/molecules/PickerSheet'
 import SelectField from '@ripline/components/molecules/SelectField'
-import { showErrorToast } from '@ripline/components/molecules/toast'
 import ComboPickerSheet from '@ripline/components/organisms/ComboPickerSheet'
 import { getComboLabel } from '@ripline/domain/combos/assembledCombo'
 import type { BattleCombos } from '@ripline/domain/matches/battleCombos'
-import { validateOpponentComboText } from '@ripline/domain/matches/matchDraft'
-import { cleanSingleLineText } from '@ripline/domain/text'
-import { useMatchDraft } from '@ripline/hooks/matches/useMatchDraft'
-import { useOpponentComboSuggestions } from '@ripline/hooks/matches/useOpponentComboSuggestions'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { useDisclosure } from '@ripline/hooks/useDisclosure'
 import { selectAssembledCombosById } from '@ripline/store/combos/comboSelectors'
 import { spacing } from '@ripline/theme'
+
+import OpponentComboPickerSheet from './OpponentComboPickerSheet'
 
 interface BattleComboFieldsProps {
     combos: BattleCombos
@@ -23,20 +18,9 @@ interface BattleComboFieldsProps {
 
 /** Picks each side's combo for one battle. */
 export default function BattleComboFields({ combos, onChange }: BattleComboFieldsProps) {
-    const { draft } = useMatchDraft()
     const combosById = useAppSelector(selectAssembledCombosById)
-    const suggestCombos = useOpponentComboSuggestions(draft.opponentId, draft.battles)
     const myPicker = useDisclosure()
     const theirPicker = useDisclosure()
-    const pickOpponentCombo = (typedText: string) => {
-        const error = validateOpponentComboText(typedText)
-        if (error) {
-            showErrorToast(error)
-            return
-        }
-        theirPicker.close()
-        onChange({ opponentComboText: cleanSingleLineText(typedText) })
-    }
     return (
         <View style={styles.row}>
             <SelectField
@@ -62,34 +46,11 @@ export default function BattleComboFields({ combos, onChange }: BattleComboField
                 onPick={myComboId => onChange({ myComboId })}
                 onClose={myPicker.close}
             />
-            <PickerSheet
+            <OpponentComboPickerSheet
                 visible={theirPicker.isOpen}
-                title="Their combo"
+                selectedText={combos.opponentComboText}
+                onPick={opponentComboText => onChange({ opponentComboText })}
                 onClose={theirPicker.close}
-                searchPlaceholder="Type a blade or the whole combo"
-                emptyMessage="Type what they play. Catalogue blades are suggested as you type."
-                header={
-                    combos.opponentComboText !== '' && (
-                        <ListRow
-                            isFirst
-                            isLast
-                            title="Not known"
-                            onPress={() => pickOpponentCombo('')}
-                        />
-                    )
-                }
-                onCreate={pickOpponentCombo}
-                getCreateLabel={query => `Use “${query}”`}
-                getItems={suggestCombos}
-                keyExtractor={suggestion => suggestion.text}
-                renderRow={({ text, description }, position) => (
-                    <ListRow
-                        {...position}
-                        title={text}
-                        subtitle={description}
-                        onPress={() => pickOpponentCombo(text)}
-                    />
-                )}
             />
         </View>
     )

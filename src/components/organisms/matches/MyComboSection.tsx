@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
 
-import Chip from '@ripline/components/atoms/Chip'
-import ChipRow from '@ripline/components/atoms/ChipRow'
 import Section from '@ripline/components/molecules/Section'
 import SelectField from '@ripline/components/molecules/SelectField'
 import ComboPickerSheet from '@ripline/components/organisms/ComboPickerSheet'
@@ -48,23 +46,17 @@ export default function MyComboSection({ onOpenBattles }: MyComboSectionProps) {
         draft.myComboId === null ? null : { id: draft.myComboId, name: comboLabel }
     return (
         <Section title="My combo" detail={selectedChoice ? undefined : comboLabel}>
-            {combos.length > 0 || selectedChoice ? (
-                <RecentChoiceChips
-                    choices={combos}
-                    selectedChoice={selectedChoice}
-                    searchLabel="Find a combo"
-                    onSelect={pickCombo}
-                    onSearch={picker.open}
-                />
-            ) : (
-                <ChipRow>
-                    <Chip
-                        icon="plus"
-                        label="Build a combo"
-                        onPress={() => navigation.navigate('ComboEditor')}
-                    />
-                </ChipRow>
-            )}
+            <RecentChoiceChips
+                choices={combos}
+                selectedChoice={selectedChoice}
+                searchLabel="Find a combo"
+                onSelect={pickCombo}
+                onSearch={picker.open}
+                addAction={{
+                    label: 'Build a combo',
+                    onPress: () => navigation.navigate('ComboEditor'),
+                }}
+            />
             <ComboPickerSheet
                 visible={picker.isOpen}
                 nullLabel="No combo"

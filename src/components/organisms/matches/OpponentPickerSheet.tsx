@@ -1,11 +1,8 @@
 import { useCallback } from 'react'
 
-import ListRow from '@ripline/components/molecules/ListRow'
 import PickerSheet from '@ripline/components/molecules/PickerSheet'
 import { showErrorToast } from '@ripline/components/molecules/toast'
-import { formatDay } from '@ripline/domain/dates'
-import { formatMatchCount, joinDetails } from '@ripline/domain/format'
-import { formatResultCounts } from '@ripline/domain/matches/resultCounts'
+import OpponentRow from '@ripline/components/organisms/opponents/OpponentRow'
 import { searchOpponents } from '@ripline/domain/opponents/opponentList'
 import { findOpponentByName, validateOpponentName } from '@ripline/domain/opponents/opponentName'
 import { cleanSingleLineText } from '@ripline/domain/text'
@@ -56,19 +53,13 @@ export default function OpponentPickerSheet({
             }
             getItems={getItems}
             keyExtractor={summary => summary.id}
-            renderRow={({ id, opponent, matchCount, resultCounts, lastMatch }, position) => (
-                <ListRow
+            renderRow={(summary, position) => (
+                <OpponentRow
                     {...position}
-                    title={opponent.name}
-                    subtitle={
-                        lastMatch
-                            ? joinDetails([formatMatchCount(matchCount), formatDay(lastMatch.date)])
-                            : 'Not played yet'
-                    }
-                    value={lastMatch ? formatResultCounts(resultCounts) : undefined}
+                    summary={summary}
                     onPress={() => {
                         onClose()
-                        onPick(id)
+                        onPick(summary.id)
                     }}
                 />
             )}

@@ -1,6 +1,6 @@
-import Chip from '@ripline/components/atoms/Chip'
-import ChipRow from '@ripline/components/atoms/ChipRow'
 import FieldError from '@ripline/components/atoms/FieldError'
+import Text from '@ripline/components/atoms/Text'
+import BottomSheet from '@ripline/components/molecules/BottomSheet'
 import Section from '@ripline/components/molecules/Section'
 import { formatHeadToHead } from '@ripline/domain/matches/matchLabels'
 import { useMatchDraft } from '@ripline/hooks/matches/useMatchDraft'
@@ -21,6 +21,7 @@ export default function OpponentSection() {
     const summaries = useAppSelector(selectRecentOpponents)
     const opponentName = useAppSelector(state => selectDraftOpponentName(state, draft))
     const picker = useDisclosure()
+    const analysisSheet = useDisclosure()
     const selectedSummary = summaries.find(summary => summary.id === draft.opponentId)
     const selectedChoice = opponentName
         ? { id: draft.opponentId ?? NEW_OPPONENT_CHOICE_ID, name: opponentName }
@@ -31,21 +32,21 @@ export default function OpponentSection() {
         }
     }
     const headToHead = selectedSummary && formatHeadToHead(selectedSummary.resultCounts)
+    const analysis = selectedSummary?.opponent.analysis
     return (
-        <Section title="Opponent" detail={draft.newOpponentName ? 'New opponent' : headToHead}>
-            {summaries.length > 0 || selectedChoice ? (
-                <RecentChoiceChips
-                    choices={summaries.map(summary => summary.opponent)}
-                    selectedChoice={selectedChoice}
-                    searchLabel="Find or add an opponent"
-                    onSelect={pickOpponent}
-                    onSearch={picker.open}
-                />
-            ) : (
-                <ChipRow>
-                    <Chip icon="plus" label="Add an opponent" onPress={picker.open} />
-                </ChipRow>
-            )}
+        <Section
+            title="Opponent"
+            detail={draft.newOpponentName ? 'First match' : headToHead}
+            action={analysis ? { label: 'Your notes', onPress: analysisSheet.open } : undefined}
+        >
+            <RecentChoiceChips
+                choices={summaries.map(summary => summary.opponent)}
+                selectedChoice={selectedChoice}
+                searchLabel="Find an opponent"
+                onSelect={pickOpponent}
+                onSearch={picker.open}
+                addAction={{ label: 'Add an opponent', onPress: picker.open }}
+            />
             <FieldError message={errors.opponentId?.message} />
             <OpponentPickerSheet
                 visible={picker.isOpen}
@@ -53,6 +54,13 @@ export default function OpponentSection() {
                 onAdd={newOpponentName => editDraft(() => ({ opponentId: null, newOpponentName }))}
                 onClose={picker.close}
             />
+            <BottomSheet
+                visible={analysisSheet.isOpen}
+                title={`Notes on ${opponentName}`}
+                onClose={analysisSheet.close}
+            >
+                <Text>{analysis}</Text>
+            </BottomSheet>
         </Section>
     )
 }

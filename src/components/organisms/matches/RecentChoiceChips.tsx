@@ -16,6 +16,8 @@ interface RecentChoiceChipsProps {
     searchLabel: string
     onSelect: (id: string) => void
     onSearch: () => void
+    /** A chip at the end of the row that creates a choice. */
+    addAction: { label: string; onPress: () => void }
 }
 
 const MAX_CHIP_COUNT = 8
@@ -27,6 +29,7 @@ export default function RecentChoiceChips({
     searchLabel,
     onSelect,
     onSearch,
+    addAction,
 }: RecentChoiceChipsProps) {
     const [leadingChoice, setLeadingChoice] = useState(selectedChoice)
     const [tappedId, setTappedId] = useState<string | null>(null)
@@ -40,7 +43,9 @@ export default function RecentChoiceChips({
     const visibleChoices = uniqBy([...leadingChoices, ...choices.slice(0, MAX_CHIP_COUNT)], 'id')
     return (
         <ChipRow key={leadingChoice?.id}>
-            <Chip iconOnly icon="magnify" label={searchLabel} onPress={onSearch} />
+            {visibleChoices.length > 0 && (
+                <Chip iconOnly icon="magnify" label={searchLabel} onPress={onSearch} />
+            )}
             {visibleChoices.map(({ id, name }) => (
                 <Chip
                     key={id}
@@ -53,6 +58,7 @@ export default function RecentChoiceChips({
                     }}
                 />
             ))}
+            <Chip icon="plus" {...addAction} />
         </ChipRow>
     )
 }
