@@ -43,7 +43,7 @@ export function createRecordSet(entries: RecordEntry[]): RecordSet {
 /** The server's synced tables, in memory: last write wins, and every change takes a revision. */
 export class FakeRecordDatabase {
     epoch = createUuid()
-    pageSize = 500
+    pageSize = 2_000
 
     /** Insertion order is revision order. */
     private rows = new Map<string, Row>()

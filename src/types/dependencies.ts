@@ -9,7 +9,7 @@ export interface TokenStore {
     clear(): Promise<void>
 }
 
-/** The part of AsyncStorage that the app uses. `setMany` is one transaction. */
+/** The part of AsyncStorage that the app uses. A call is one transaction of at most 999 keys. */
 export interface KeyValueStore {
     getAllKeys(): Promise<string[]>
     getMany(keys: string[]): Promise<Record<string, string | null>>

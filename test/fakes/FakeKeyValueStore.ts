@@ -34,6 +34,8 @@ export class FakeKeyValueStore implements KeyValueStore {
 
     async setMany(entries: Record<string, string>) {
         this.checkWrite()
+        // AsyncStorage reads the written keys back in one query.
+        this.checkKeyCount(Object.keys(entries))
         Object.entries(entries).forEach(([key, value]) => this.entries.set(key, value))
     }
 

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex'
+import chunk from 'lodash/chunk'
 import groupBy from 'lodash/groupBy'
 
 import { putRecords } from '@ripline/domain/records/recordTable'
@@ -7,6 +8,7 @@ import type { KeyValueStore } from '@ripline/types/dependencies'
 import type { TypedRecord } from '@ripline/types/records'
 import type { UserValues } from '@ripline/types/userValues'
 
+import { KEYS_PER_QUERY } from './keyValueQueries'
 import { serializeRecords, serializeValues, type UserData } from './userDataStorage'
 
 export interface UserDataChanges {
@@ -34,26 +36,25 @@ export class LocalDatabase {
         private readonly onChange: (data: UserData) => void,
     ) {}
 
-    /** Commits the changes that `planChanges` derives from the latest data, or none of them. */
+    /**
+     * Commits the changes that `planChanges` derives from the latest data, or none of them. More
+     * than `KEYS_PER_QUERY` records take several transactions, in order and with the values in the
+     * last, so an interruption never leaves a sync position ahead of its records.
+     */
     write(planChanges: (data: UserData) => UserDataChanges): Promise<void> {
         return this.writeMutex.runExclusive(async () => {
             if (this.isClosed) {
                 throw new Error(`local database of user ${this.userId} is closed`)
             }
             const { records = [], values } = planChanges(this.data)
-            if (records.length === 0 && !values) {
-                return
+            const batches = chunk(records, KEYS_PER_QUERY)
+            const lastBatch = batches.pop()
+            for (const batch of batches) {
+                await this.commitChanges({ records: batch })
             }
-            const tables = applyRecordChanges(this.data.tables, records)
-            await this.store.setMany({
-                ...serializeRecords(this.userId, tables, records),
-                ...serializeValues(this.userId, values ?? {}),
-            })
-            this.data = {
-                tables,
-                values: values ? { ...this.data.values, ...values } : this.data.values,
+            if (lastBatch || values) {
+                await this.commitChanges({ records: lastBatch, values })
             }
-            this.onChange(this.data)
         })
     }
 
@@ -66,5 +67,18 @@ export class LocalDatabase {
         return this.writeMutex.runExclusive(() => {
             this.isClosed = true
         })
+    }
+
+    private async commitChanges({ records = [], values }: UserDataChanges): Promise<void> {
+        const tables = applyRecordChanges(this.data.tables, records)
+        await this.store.setMany({
+            ...serializeRecords(this.userId, tables, records),
+            ...serializeValues(this.userId, values ?? {}),
+        })
+        this.data = {
+            tables,
+            values: values ? { ...this.data.values, ...values } : this.data.values,
+        }
+        this.onChange(this.data)
     }
 }

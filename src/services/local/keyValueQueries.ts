@@ -2,8 +2,11 @@ import chunk from 'lodash/chunk'
 
 import type { KeyValueStore } from '@ripline/types/dependencies'
 
-/** SQLite on older Android versions allows 999 variables in one query. */
-const KEYS_PER_QUERY = 900
+/**
+ * SQLite before Android 12 allows 999 variables in one query. That limits `setMany` too, which
+ * reads the written keys back.
+ */
+export const KEYS_PER_QUERY = 900
 
 export async function listKeys(store: KeyValueStore, prefix: string): Promise<string[]> {
     const allKeys = await store.getAllKeys()
@@ -31,6 +34,13 @@ export async function readValue<Value>(store: KeyValueStore, key: string): Promi
 
 export function writeValue(store: KeyValueStore, key: string, value: unknown): Promise<void> {
     return store.setMany({ [key]: JSON.stringify(value) })
+}
+
+/** Writes `entries` in the given order, in as many transactions as their number requires. */
+export async function writeEntries(store: KeyValueStore, entries: [string, string][]) {
+    for (const queryEntries of chunk(entries, KEYS_PER_QUERY)) {
+        await store.setMany(Object.fromEntries(queryEntries))
+    }
 }
 
 /** Removes `keys` in the given order. */

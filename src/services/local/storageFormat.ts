@@ -1,10 +1,13 @@
 import type { KeyValueStore } from '@ripline/types/dependencies'
 
-import { readValue } from './keyValueQueries'
+import { readValue, writeEntries } from './keyValueQueries'
 
 const FORMAT_VERSION_KEY = 'formatVersion'
 
-/** Reads the store and returns the entries to overwrite. It writes nothing itself. */
+/**
+ * Reads the store and returns the entries to overwrite. It writes nothing itself. After an
+ * interruption it runs again, so it must accept entries that it has already upgraded.
+ */
 export type StorageMigration = (store: KeyValueStore) => Promise<Record<string, string>>
 
 /** The migration at index `n` upgrades format `n + 1` to format `n + 2`. */
@@ -18,8 +21,8 @@ export class NewerStorageFormatError extends Error {
 }
 
 /**
- * Upgrades the store to the current format, one transaction per version. A store from a newer app
- * is left untouched.
+ * Upgrades the store to the current format, storing each version after its entries. A store from a
+ * newer app is left untouched.
  */
 export async function migrateStorage(store: KeyValueStore, migrations = MIGRATIONS): Promise<void> {
     const currentVersion = migrations.length + 1
@@ -33,6 +36,7 @@ export async function migrateStorage(store: KeyValueStore, migrations = MIGRATIO
     let version = storedVersion
     for (const migrate of migrations.slice(storedVersion - 1)) {
         version += 1
-        await store.setMany({ ...(await migrate(store)), [FORMAT_VERSION_KEY]: String(version) })
+        const entries = Object.entries(await migrate(store))
+        await writeEntries(store, [...entries, [FORMAT_VERSION_KEY, String(version)]])
     }
 }

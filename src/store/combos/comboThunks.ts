@@ -27,6 +27,7 @@ export const setComboFavorite = (combo: Combo, isFavorite: boolean) =>
 /** Battles keep the id, which still tells the combos of a 3-on-3 match apart. */
 export const deleteCombo = (combo: Combo) =>
     saveRecords((transaction, state) => {
+        // First, so that an interrupted save of many references never leaves the combo without them.
         transaction.remove('combos', combo)
         for (const match of selectMatchesByComboId(state)[combo.id] ?? []) {
             transaction.clearReference('matches', match, { myComboId: null, isComboDeleted: true })

@@ -26,6 +26,15 @@ it.each([
     expect(Object.fromEntries(store.entries)).toEqual({ formatVersion: '3', log: expectedLog })
 })
 
+it('writes a migration of more keys than one storage call takes', async () => {
+    const store = new FakeKeyValueStore({ formatVersion: '1' })
+    const entries = Object.fromEntries(Array.from({ length: 1_200 }, (_, index) => [index, '0']))
+
+    await migrateStorage(store, [async () => entries])
+
+    expect(Object.fromEntries(store.entries)).toEqual({ ...entries, formatVersion: '2' })
+})
+
 it('stays at the last completed version when a migration fails', async () => {
     const store = new FakeKeyValueStore({ formatVersion: '1', log: 'start' })
     const failMigration = () => Promise.reject(new Error('migration failed'))
