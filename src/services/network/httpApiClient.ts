@@ -1,4 +1,4 @@
-import axios, { type AxiosError, type AxiosRequestConfig } from 'axios'
+import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios'
 
 import type { ApiClient, ErrorBody, RequestContext, SyncEventHandlers } from '@ripline/types/api'
 
@@ -6,8 +6,16 @@ import { ApiError } from './ApiError'
 
 const REQUEST_TIMEOUT_MS = 15_000
 
+/**
+ * Returns true for the server's own errors and for a proxy's overload or failure. Any other
+ * response, such as the 401 of a captive portal, says nothing about the request.
+ */
+function isServerRefusal({ status, data }: AxiosResponse<ErrorBody | undefined>): boolean {
+    return data?.code !== undefined || status === 429 || status >= 500
+}
+
 function convertAxiosError({ code, response }: AxiosError<ErrorBody | undefined>): ApiError {
-    if (response?.status) {
+    if (response && isServerRefusal(response)) {
         return new ApiError('response', {
             status: response.status,
             code: response.data?.code,
@@ -53,6 +61,10 @@ export function createHttpApiClient(baseUrl: string): ApiClient {
                 headers: context && { Authorization: `Bearer ${context.accessToken}` },
                 signal: context?.signal,
             })
+            // Every 200 of the server has a body, and axios does not parse an empty one.
+            if (response.status === 200 && !response.data) {
+                throw new ApiError('unreachable')
+            }
             return response.data
         } catch (error) {
             throw axios.isAxiosError(error) ? convertAxiosError(error) : error
