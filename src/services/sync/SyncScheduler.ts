@@ -23,9 +23,10 @@ export class SyncScheduler {
         private readonly onActivityChange: (activity: SyncActivity) => void,
     ) {}
 
-    /** Syncs shortly, unless the phone is offline or a retry is already scheduled. */
+    /** Syncs shortly and after the current run, unless the phone is offline or a retry is set. */
     readonly requestDebouncedSync = debounce(
-        () => {
+        async () => {
+            await this.waitUntilIdle()
             if (!this.retryTimer.isScheduled) {
                 this.syncIfOnline()
             }
@@ -43,7 +44,6 @@ export class SyncScheduler {
     /** Resolves when a run that started after this call has ended. It never rejects. */
     syncNow(): Promise<void> {
         this.requestDebouncedSync.cancel()
-        this.retryTimer.cancel()
         if (this.isStopped) {
             return Promise.resolve()
         }
@@ -75,6 +75,7 @@ export class SyncScheduler {
         let activity: SyncActivity = 'idle'
         while (this.isRunRequested && !this.isStopped) {
             this.isRunRequested = false
+            this.retryTimer.cancel()
             activity = await this.runOnce()
         }
         this.activeRuns = null
@@ -90,8 +91,6 @@ export class SyncScheduler {
             return 'idle'
         } catch (error) {
             const isApiError = error instanceof ApiError
-            // The retry serves the requests that arrived during the failed run.
-            this.isRunRequested = false
             if (!this.isStopped) {
                 const retryAfterMs = isApiError ? (error.retryAfterSeconds ?? 0) * 1000 : 0
                 this.retryTimer.schedule(() => this.syncIfOnline(), retryAfterMs)

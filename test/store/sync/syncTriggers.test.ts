@@ -113,3 +113,46 @@ it('waits for the Retry-After of a 429', async () => {
 
     expect(countPushes(phone)).toBe(1)
 })
+
+describe('during a run that then fails', () => {
+    async function startFailingRun() {
+        const phone = await createSignedInPhone()
+        await addMatch(phone)
+        phone.apiClient.failNextRequest('pushRecords', 'timeout')
+        const resumePush = phone.apiClient.pauseRoute('pushRecords')
+        await jest.advanceTimersByTimeAsync(500)
+        return { phone, resumePush }
+    }
+
+    it('a reconnect starts another run at once', async () => {
+        const { phone, resumePush } = await startFailingRun()
+        goOffline(phone)
+        phone.connectivity.setValue(true)
+
+        resumePush()
+        await jest.advanceTimersByTimeAsync(0)
+
+        expect(phone.select(selectPendingCount)).toBe(0)
+    })
+
+    it('a manual sync reports its own run', async () => {
+        const { phone, resumePush } = await startFailingRun()
+        const manualSync = phone.sync()
+
+        resumePush()
+        await manualSync
+
+        expect(phone.select(selectSyncActivity)).toBe('idle')
+    })
+
+    it('a write waits for the back-off', async () => {
+        const { phone, resumePush } = await startFailingRun()
+        await addMatch(phone)
+        await jest.advanceTimersByTimeAsync(500)
+
+        resumePush()
+        await jest.advanceTimersByTimeAsync(500)
+
+        expect(countPushes(phone)).toBe(1)
+    })
+})
