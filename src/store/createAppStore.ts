@@ -1,4 +1,5 @@
 import { configureStore } from '@reduxjs/toolkit'
+import { Mutex } from 'async-mutex'
 
 import type { AppDependencies } from '@ripline/types/dependencies'
 
@@ -6,7 +7,12 @@ import { rootReducer } from './rootReducer'
 import type { ThunkContext } from './types'
 
 export function createAppStore(dependencies: AppDependencies, getCurrentTime = () => Date.now()) {
-    const extraArgument: ThunkContext = { dependencies, getCurrentTime, account: null }
+    const extraArgument: ThunkContext = {
+        dependencies,
+        getCurrentTime,
+        account: null,
+        accountMutex: new Mutex(),
+    }
     return configureStore({
         reducer: rootReducer,
         middleware: getDefaultMiddleware =>

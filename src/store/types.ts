@@ -1,4 +1,5 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit'
+import type { Mutex } from 'async-mutex'
 
 import type { SignedInAccount } from '@ripline/services/sync/SignedInAccount'
 import type { AppDependencies } from '@ripline/types/dependencies'
@@ -10,6 +11,8 @@ export interface ThunkContext {
     getCurrentTime: () => number
     /** Null while nobody is signed in. */
     account: SignedInAccount | null
+    /** Held while `account` is opened or closed. */
+    accountMutex: Mutex
 }
 
 export type RootState = ReturnType<typeof rootReducer>

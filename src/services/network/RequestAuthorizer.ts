@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex'
 import { jwtDecode } from 'jwt-decode'
 
 import type { ApiClient, RequestContext, Tokens } from '@ripline/types/api'
@@ -18,6 +19,7 @@ interface RequestAuthorizerOptions {
 /** Sends one user's requests with their access token, and refreshes it when it is refused. */
 export class RequestAuthorizer {
     private readonly abortController = new AbortController()
+    private readonly tokenStoreMutex = new Mutex()
     private pendingRefresh: Promise<void> | null = null
     /** True once the server has answered that the account no longer exists. */
     isAccountDeleted = false
@@ -54,9 +56,10 @@ export class RequestAuthorizer {
         return this.tokens.accessToken
     }
 
-    /** Cancels the requests in flight and every later one. */
-    abort(): void {
+    /** Cancels the requests in flight and every later one. Afterwards no tokens are stored. */
+    async close(): Promise<void> {
         this.abortController.abort()
+        await this.tokenStoreMutex.waitForUnlock()
     }
 
     private async sendOnce<Response>(request: (context: RequestContext) => Promise<Response>) {
@@ -81,7 +84,7 @@ export class RequestAuthorizer {
                 apiClient.refreshTokens(this.tokens.refreshToken),
             )
             // Using the new refresh token revokes the old one, so it must be stored first.
-            await tokenStore.save(tokens)
+            await this.tokenStoreMutex.runExclusive(() => tokenStore.save(tokens))
             this.tokens = tokens
         } catch (error) {
             this.throwIfAborted()

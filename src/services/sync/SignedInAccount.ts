@@ -61,12 +61,11 @@ export class SignedInAccount {
     }
 
     /** Stops requests and timers, and resolves when the queued writes are stored. */
-    close(): Promise<void> {
+    async close(): Promise<void> {
         this.unsubscribeFunctions.forEach(unsubscribe => unsubscribe())
         this.eventSubscription.setEnabled(false)
         this.scheduler.stop()
-        this.authorizer.abort()
-        return this.database.close()
+        await Promise.all([this.authorizer.close(), this.database.close()])
     }
 
     private setOnline(isOnline: boolean): void {
@@ -85,7 +84,7 @@ export class SignedInAccount {
             this.scheduler.syncIfOnline()
         } else {
             // Timers stop in the background.
-            this.scheduler.requestDebouncedSync.flush()
+            void this.scheduler.requestDebouncedSync.flush()
         }
         this.eventSubscription.setEnabled(this.isOnline && isForeground)
     }

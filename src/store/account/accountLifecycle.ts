@@ -9,13 +9,30 @@ import type { Tokens } from '@ripline/types/api'
 
 import { signedIn, signedOut, type SignOutReason } from './accountSlice'
 
-/** Loads the local data of the tokens' user, shows it, and starts to sync. Needs no network. */
+/** Runs `thunk` after every earlier one, so that a double tap cannot leave two accounts syncing. */
+export const withAccountLock =
+    (thunk: AppThunk<Promise<void>>): AppThunk<Promise<void>> =>
+    (dispatch, _, { accountMutex }) =>
+        accountMutex.runExclusive(() => dispatch(thunk))
+
+/** Stops the open account, if any, and waits for its writes. The caller holds the account lock. */
+export const releaseAccount =
+    (): AppThunk<Promise<void>> => async (_dispatch, _getState, context) => {
+        const { account } = context
+        context.account = null
+        await account?.close()
+    }
+
+/**
+ * Loads the local data of the tokens' user, shows it, and starts to sync. It needs no network. The
+ * caller holds the account lock.
+ */
 export const openAccount =
     (tokens: Tokens): AppThunk<Promise<void>> =>
     async (dispatch, _, context) => {
         const { dependencies, getCurrentTime } = context
+        await dispatch(releaseAccount())
         const data = await loadUserData(dependencies.keyValueStore, tokens.userId)
-        await context.account?.close()
         const account: SignedInAccount = new SignedInAccount({
             dependencies,
             getCurrentTime,
@@ -48,16 +65,14 @@ export const openAccount =
  * Leaves `account` and returns to Welcome. Its local data stays when the sign-in expired, and on a
  * sign-out while the server lacks some of it, so that the next sign-in can upload it.
  */
-export const closeAccount =
-    (account: SignedInAccount, reason: SignOutReason): AppThunk<Promise<void>> =>
-    async (dispatch, _, context) => {
+export const closeAccount = (account: SignedInAccount, reason: SignOutReason) =>
+    withAccountLock(async (dispatch, _, context) => {
         if (context.account !== account) {
             return
         }
         const { tokenStore, keyValueStore } = context.dependencies
-        context.account = null
         try {
-            await account.close()
+            await dispatch(releaseAccount())
             const isFullyUploaded = listUnsyncedRecords(account.database.data.tables).length === 0
             if (reason === 'accountDeleted' || (reason === 'requested' && isFullyUploaded)) {
                 await clearUserData(keyValueStore, account.userId)
@@ -65,4 +80,4 @@ export const closeAccount =
         } finally {
             await tokenStore.clear().finally(() => dispatch(signedOut(reason)))
         }
-    }
+    })

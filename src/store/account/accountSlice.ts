@@ -14,6 +14,7 @@ export const accountSlice = createSlice({
     name: 'account',
     initialState: { phase: 'starting' } as AccountState,
     reducers: {
+        startupBegan: () => ({ phase: 'starting' as const }),
         startupFailed: (_, action: PayloadAction<StartupFailure>) => ({
             phase: 'failed' as const,
             failure: action.payload,
@@ -30,5 +31,5 @@ export const accountSlice = createSlice({
     selectors: { selectAccount: state => state },
 })
 
-export const { startupFailed, signedIn, signedOut } = accountSlice.actions
+export const { startupBegan, startupFailed, signedIn, signedOut } = accountSlice.actions
 export const { selectAccount } = accountSlice.selectors

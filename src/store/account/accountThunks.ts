@@ -11,22 +11,25 @@ import type {
     Tokens,
 } from '@ripline/types/api'
 
-import { closeAccount, openAccount } from './accountLifecycle'
-import { signedOut, startupFailed } from './accountSlice'
+import { closeAccount, openAccount, releaseAccount, withAccountLock } from './accountLifecycle'
+import { signedOut, startupBegan, startupFailed } from './accountSlice'
 import { getAccount } from './getAccount'
 
 /** Reads what the phone has stored. After a failure nothing is written, and it can be repeated. */
-export const startApp =
-    (): AppThunk<Promise<void>> =>
-    async (dispatch, _, { dependencies }) => {
+export const startApp = () =>
+    withAccountLock(async (dispatch, _, { dependencies }) => {
+        dispatch(startupBegan())
         try {
             await migrateStorage(dependencies.keyValueStore)
             const [tokens] = await Promise.all([
-                dependencies.tokenStore.load(),
+                // A keychain can lose its key for good. A sign-in replaces the entry and finds the data.
+                dependencies.tokenStore.load().catch(() => 'unreadable' as const),
                 dispatch(loadSettings()),
                 dispatch(loadCachedCatalogue()),
             ])
-            if (tokens) {
+            if (tokens === 'unreadable') {
+                dispatch(signedOut('expired'))
+            } else if (tokens) {
                 await dispatch(openAccount(tokens))
             } else {
                 dispatch(signedOut(null))
@@ -35,21 +38,16 @@ export const startApp =
             const isNewerFormat = error instanceof NewerStorageFormatError
             dispatch(startupFailed(isNewerFormat ? 'newerStorageFormat' : 'storageUnreadable'))
         }
-    }
+    })
 
 /** Stops the account's requests and timers without signing out. */
-export const stopApp = (): AppThunk<Promise<void>> => async (_dispatch, _getState, context) => {
-    const { account } = context
-    context.account = null
-    await account?.close()
-}
+export const stopApp = () => withAccountLock(releaseAccount())
 
-const completeSignIn =
-    (tokens: Tokens): AppThunk<Promise<void>> =>
-    async (dispatch, _, { dependencies }) => {
+const completeSignIn = (tokens: Tokens) =>
+    withAccountLock(async (dispatch, _, { dependencies }) => {
         await dependencies.tokenStore.save(tokens)
         await dispatch(openAccount(tokens))
-    }
+    })
 
 export const signUp =
     (request: SignUpRequest): AppThunk<Promise<void>> =>
@@ -73,9 +71,12 @@ export const confirmPasswordReset =
 
 export const signOut = (): AppThunk<Promise<void>> => async (dispatch, _, context) => {
     const account = getAccount(context)
-    await dispatch(closeAccount(account, 'requested'))
-    // Signing out works offline: a refresh token that is not revoked here expires on the server.
-    context.dependencies.apiClient.signOut(account.authorizer.tokens.refreshToken).catch(noop)
+    try {
+        await dispatch(closeAccount(account, 'requested'))
+    } finally {
+        // Signing out works offline: a refresh token that is not revoked here expires on the server.
+        context.dependencies.apiClient.signOut(account.authorizer.tokens.refreshToken).catch(noop)
+    }
 }
 
 export const deleteAccount = (): AppThunk<Promise<void>> => async (dispatch, _, context) => {

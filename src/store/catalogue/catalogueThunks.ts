@@ -12,10 +12,14 @@ import { catalogueChanged, refreshStatusChanged, refreshSucceeded } from './cata
 
 const STALE_AFTER_MS = 15 * 60_000
 
+/** An unreadable cache does not stop the start: the next refresh replaces it. */
 export const loadCachedCatalogue =
     (): AppThunk<Promise<void>> =>
     async (dispatch, _, { dependencies }) => {
-        dispatch(catalogueChanged(await loadCatalogue(dependencies.keyValueStore)))
+        const catalogue = await loadCatalogue(dependencies.keyValueStore).catch(() => null)
+        if (catalogue) {
+            dispatch(catalogueChanged(catalogue))
+        }
     }
 
 /** Downloads one photo at a time, so that sync keeps most of a poor connection. */
