@@ -16,6 +16,8 @@ module.exports = {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: ['<rootDir>/test/integration/'],
     setupFiles: ['<rootDir>/test/setup.js'],
+    // A file's first test also loads and transforms the app, which takes long with a cold cache.
+    testTimeout: 120_000,
     transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer' },
     transformIgnorePatterns: [`node_modules/(?!${untranspiledPackages.join('|')})`],
     moduleNameMapper: {
