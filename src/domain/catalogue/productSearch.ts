@@ -39,12 +39,19 @@ const MAIN_LINE_CODE_PATTERN = /^[A-Z]X-/
 const LIMITED_EDITION_CODE_PATTERN = /^(BX[A-Z]|BBLD)-/
 const LIMITED_EDITION_BOX_CODES = ['BX-00', 'UX-00', 'CX-00']
 
+/** These words are on most boxes and in no product's name. */
+const PACKAGING_WORDS_PATTERN = /\b(beyblade( x)?|starter( pack)?)\b/gi
+
 /** Equal for "UX-03", "ux 03" and "ux3". */
 function getCodeKey(code: string): string {
     return getSearchKey(code).replace(/^([a-z]+)0+/, '$1')
 }
 
 const getProductCodeKey = memoizeByReference((product: Product) => getCodeKey(product.code))
+
+const getProductNameKey = memoizeByReference((contents: BoxContents) =>
+    getSearchKey(contents.productName),
+)
 
 /** Returns the product whose whole code is `text`. */
 function findProductByCode(products: readonly Product[], text: string): Product | undefined {
@@ -104,6 +111,15 @@ export function createProductSearchIndex(
     )
 }
 
+/** A box that bears the typed name precedes one that holds the same part under another name. */
+function searchContentsByText(index: SearchIndex<BoxContents>, text: string): BoxContents[] {
+    const textKey = getSearchKey(text)
+    return sortBy(
+        querySearchIndex(index, text),
+        contents => !getProductNameKey(contents).includes(textKey),
+    )
+}
+
 function findMatchingContents(index: SearchIndex<BoxContents>, query: string): BoxContents[] {
     const allContents = index.map(({ item }) => item)
     const products = uniq(allContents.map(({ product }) => product))
@@ -116,8 +132,8 @@ function findMatchingContents(index: SearchIndex<BoxContents>, query: string): B
     if (codeMatches.length > 0) {
         return codeMatches
     }
-    // A shop's title, such as "BX-23 Starter Phoenix Wing", has words that no product has.
-    const textMatches = querySearchIndex(index, query)
+    const textMatches = searchContentsByText(index, query.replace(PACKAGING_WORDS_PATTERN, ''))
+    // A shop's title, such as "BX-23 Phoenix Wing Launcher Set", has words that no product has.
     return textMatches.length > 0
         ? textMatches
         : uniq(query.split(/\s+/).flatMap(listContentsByCode))

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react'
 
+import Text from '@ripline/components/atoms/Text'
 import Screen from '@ripline/components/molecules/Screen'
 import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
 import SearchableList from '@ripline/components/molecules/SearchableList'
@@ -30,6 +31,11 @@ export default function AddByProductScreen({ navigation }: RootScreenProps<'AddB
             <SearchableList
                 autoFocus
                 searchPlaceholder="Code or name, such as BX-23"
+                header={
+                    <Text variant="secondary">
+                        X generation boxes. Add older parts from the Catalogue.
+                    </Text>
+                }
                 getItems={getItems}
                 keyExtractor={result => result.product.code}
                 renderRow={result => (

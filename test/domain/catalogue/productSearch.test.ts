@@ -15,15 +15,31 @@ const index = createIndex(TEST_PRODUCTS)
 const listTopNames = ({ possibleContents }) =>
     possibleContents.map(({ tops }) => tops.map(top => top.name))
 
-it.each(['BX-23', 'bx23', ' bx 23 ', 'phoenix wing', 'Soar Phoenix', 'Beyblade X BX-23 Starter'])(
-    'finds BX-23 by %j',
-    query => {
-        expect(searchProducts(index, query).map(({ product }) => product.code)).toEqual(['BX-23'])
-    },
-)
+it.each([
+    'BX-23',
+    'bx23',
+    ' bx 23 ',
+    'phoenix wing',
+    'Soar Phoenix',
+    'Beyblade X Soar Phoenix Starter Pack',
+    'BX-23 Phoenix Wing Launcher Set',
+])('finds BX-23 by %j', query => {
+    expect(searchProducts(index, query).map(({ product }) => product.code)).toEqual(['BX-23'])
+})
 
 it('finds a code that is typed without its leading zero', () => {
     expect(searchProducts(index, 'ux3')).toMatchObject([{ product: { code: 'UX-03' } }])
+})
+
+it('lists the box of a Hasbro name before others with the same parts', () => {
+    const [product] = TEST_PRODUCTS
+    const tops = [{ ...product.tops[0], name: 'Sword Dran 3-60F' }]
+    const products = [product, { ...product, code: 'F9580', tops }]
+
+    expect(searchProducts(createIndex(products), 'sword dran')).toMatchObject([
+        { product: { code: 'F9580' } },
+        { product: { code: 'BX-01' } },
+    ])
 })
 
 it('finds a limited edition by the code on its box', () => {
