@@ -2,7 +2,6 @@ import type { ListRenderItem } from '@shopify/flash-list'
 import xorBy from 'lodash/xorBy'
 import { useCallback, useState } from 'react'
 
-import { showInfoToast } from '@ripline/components/molecules/toast'
 import CatalogueBrowser from '@ripline/components/organisms/catalogue/CatalogueBrowser'
 import CataloguePartRow from '@ripline/components/organisms/catalogue/CataloguePartRow'
 import CompareBar from '@ripline/components/organisms/catalogue/CompareBar'
@@ -15,13 +14,14 @@ import type { CatalogPart } from '@ripline/types/records'
 export default function CatalogueScreen() {
     const query = useCatalogueQuery(useAppSelector(selectOwnedQuantities))
     const [comparedParts, setComparedParts] = useState<CatalogPart[]>([])
+    const [wasTickRefused, setWasTickRefused] = useState(false)
 
     const toggleCompared = useCallback(
         (part: CatalogPart) => {
             const nextParts = xorBy(comparedParts, [part], 'id')
-            if (nextParts.length > MAX_COMPARED_PART_COUNT) {
-                showInfoToast(`Compare up to ${MAX_COMPARED_PART_COUNT}`)
-            } else {
+            const exceedsLimit = nextParts.length > MAX_COMPARED_PART_COUNT
+            setWasTickRefused(exceedsLimit)
+            if (!exceedsLimit) {
                 setComparedParts(nextParts)
             }
         },
@@ -51,6 +51,7 @@ export default function CatalogueScreen() {
                 comparedParts.length > 0 && (
                     <CompareBar
                         parts={comparedParts}
+                        wasTickRefused={wasTickRefused}
                         onRemove={toggleCompared}
                         onClear={() => setComparedParts([])}
                     />

@@ -65,6 +65,19 @@ it('removes a filter through its chip', async () => {
     expect(screen.getByText('3 parts')).toBeOnTheScreen()
 })
 
+it('shows the compare limit until a part is unticked', async () => {
+    await renderApp(await createPhoneWithRecords())
+    await openFromMenu('Catalogue')
+    for (const checkbox of screen.getAllByRole('checkbox', { name: /^Compare / }).slice(0, 4)) {
+        fireEvent.press(checkbox)
+    }
+    expect(screen.getByText('Compare up to 3')).toBeOnTheScreen()
+
+    await press('Remove Cobalt Dragoon')
+
+    expect(screen.queryByText('Compare up to 3')).toBeNull()
+})
+
 it('unticks a part that the search has hidden', async () => {
     await openCatalogue()
     await press('Compare Wing', 'checkbox')

@@ -18,7 +18,7 @@ import type { CatalogPart } from '@ripline/types/records'
 import OwnedBadge, { formatOwnedLabel } from './OwnedBadge'
 import PartRatingBars from './PartRatingBars'
 
-export interface CataloguePartRowProps {
+interface CataloguePartRowProps {
     part: CatalogPart
     control: 'compare' | 'add'
     isCompared?: boolean

@@ -5,24 +5,32 @@ import Button from '@ripline/components/atoms/Button'
 import Chip from '@ripline/components/atoms/Chip'
 import ChipRow from '@ripline/components/atoms/ChipRow'
 import Text from '@ripline/components/atoms/Text'
+import Banner from '@ripline/components/molecules/Banner'
 import PartPicture from '@ripline/components/molecules/PartPicture'
-import { MIN_COMPARED_PART_COUNT } from '@ripline/domain/catalogue/comparison'
+import {
+    MAX_COMPARED_PART_COUNT,
+    MIN_COMPARED_PART_COUNT,
+} from '@ripline/domain/catalogue/comparison'
 import { spacing } from '@ripline/theme'
 import type { CatalogPart } from '@ripline/types/records'
 
 interface CompareBarProps {
     parts: readonly CatalogPart[]
+    wasTickRefused: boolean
     onRemove: (part: CatalogPart) => void
     onClear: () => void
 }
 
 /** Names the ticked parts, because a search or a filter can hide their rows. */
-export default function CompareBar({ parts, onRemove, onClear }: CompareBarProps) {
+export default function CompareBar({ parts, wasTickRefused, onRemove, onClear }: CompareBarProps) {
     const navigation = useNavigation()
     const openComparison = () =>
         navigation.navigate('Compare', { catalogPartIds: parts.map(part => part.id) })
     return (
         <>
+            {wasTickRefused && (
+                <Banner tone="warning" message={`Compare up to ${MAX_COMPARED_PART_COUNT}`} />
+            )}
             <ChipRow>
                 {parts.map(part => (
                     <Chip
