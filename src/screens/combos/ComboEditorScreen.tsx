@@ -53,13 +53,17 @@ export default function ComboEditorScreen({ navigation, route }: RootScreenProps
     const saveChanges = () => saveAndClose(saveCombo(getValues(), comboId), 'Combo saved')
 
     const hasHistory = Boolean(analysis?.appearanceCount || summary?.launchTotals.count)
+    // The name is the only trace of the part that an incomplete combo has lost.
+    const isOriginalBuild = summary?.isIncomplete && suggestedName === summary.combo.name
     const closeEditor = useSingleSubmit(navigation.goBack)
     const submit = form.handleSubmit(() => {
         // An unchanged combo is not stamped, so that it cannot beat another phone's pending edit.
         if (summary && !isDirty && !summary.isIncomplete && !summary.combo.rejection) {
             return closeEditor()
         }
-        return hasHistory && hasChangedParts ? historyDialog.open() : saveChanges()
+        return hasHistory && hasChangedParts && !isOriginalBuild
+            ? historyDialog.open()
+            : saveChanges()
     })
 
     // The new combo takes the suggested name unless the player has given it one of its own.

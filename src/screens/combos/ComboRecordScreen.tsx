@@ -45,7 +45,7 @@ export default function ComboRecordScreen({ route }: RootScreenProps<'ComboRecor
                 ListEmptyComponent={
                     <Card>
                         <Text color="textMuted">
-                            Note the opponent's combo when you log a match, and the blades that this
+                            Note the opponent’s combo when you log a match, and the blades that this
                             combo meets appear here.
                         </Text>
                     </Card>

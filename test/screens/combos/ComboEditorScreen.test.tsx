@@ -209,6 +209,22 @@ it('counts battles in a 3-on-3 match as history', async () => {
     expect(screen.getByRole('button', { name: 'Save as new combo' })).toBeOnTheScreen()
 })
 
+it('keeps the record of an incomplete combo that gets its lost part back', async () => {
+    const partIds = [blade.id, ratchet.id]
+    const phone = await openCombos({
+        combos: [{ ...wallCombo, name: 'Wizard Rod 9-60B', partIds, isIncomplete: true }],
+        matches: buildMatches('W', { myComboId: wallCombo.id }),
+    })
+    await press(/^Wizard Rod 9-60B/)
+    await pickPart('Bit', 'Ball')
+
+    await press('Save combo')
+
+    expect(phone.select(selectComboSummaries)).toMatchObject([
+        { isIncomplete: false, matchCount: 1 },
+    ])
+})
+
 it('asks before it discards an edit', async () => {
     await openWallCombo()
     await press('Favourite', 'checkbox')

@@ -23,7 +23,7 @@ it('offers to create a combo when there is none', async () => {
     expect(screen.getByRole('button', { name: 'Save combo' })).toBeOnTheScreen()
 })
 
-it('shows the win rate, record, launch count and weight', async () => {
+it('shows the notation, win rate, record, launch count and weight', async () => {
     const session = sessionFactory.build({ comboId: wallCombo.id })
     await openCombos({
         combos: [wallCombo],
@@ -33,8 +33,14 @@ it('shows the win rate, record, launch count and weight', async () => {
     })
 
     expect(screen.getByRole('button', { name: /^The Wall/ })).toHaveTextContent(
-        'The WallFew matches2–1–1 · 3 launches · 43.2 g67%win rate',
+        'The WallFew matchesWizard Rod 9-60B2–1–1 · 3 launches · 43.2 g67%win rate',
     )
+})
+
+it('does not repeat a name that is the notation', async () => {
+    await openCombos({ combos: [{ ...wallCombo, name: 'Wizard Rod 9-60B' }] })
+
+    expect(screen.getAllByText('Wizard Rod 9-60B')).toHaveLength(1)
 })
 
 it('lists favourites first', async () => {

@@ -1,8 +1,8 @@
 import { Controller, type UseFormReturn } from 'react-hook-form'
 
+import Icon from '@ripline/components/atoms/Icon'
 import SegmentedControl from '@ripline/components/atoms/SegmentedControl'
 import FormTextField from '@ripline/components/molecules/FormTextField'
-import Icon from '@ripline/components/atoms/Icon'
 import ListRow from '@ripline/components/molecules/ListRow'
 import {
     type OwnedPartFormValues,

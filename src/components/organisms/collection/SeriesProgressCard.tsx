@@ -20,7 +20,7 @@ export default function SeriesProgressCard() {
             isLast
             progress={progress}
             title={formatSeriesProgress(progress)}
-            subtitle="Progress in every series"
+            subtitle="See what you are missing"
             onPress={() => navigation.navigate('SeriesProgress')}
         />
     )

@@ -7,8 +7,15 @@ import IconButton from '@ripline/components/atoms/IconButton'
 import SyncMark from '@ripline/components/atoms/SyncMark'
 import Text from '@ripline/components/atoms/Text'
 import PartPicture from '@ripline/components/molecules/PartPicture'
+import { suggestNameForParts } from '@ripline/domain/combos/comboName'
 import type { ComboSummary } from '@ripline/domain/combos/comboSummary'
-import { formatLaunchCount, formatPercent, formatWeight, joinDetails } from '@ripline/domain/format'
+import {
+    formatLaunchCount,
+    formatPercent,
+    formatWeight,
+    joinDetails,
+    NO_VALUE,
+} from '@ripline/domain/format'
 import {
     calculateWinRate,
     formatResultCounts,
@@ -27,7 +34,8 @@ interface ComboCardProps {
 const MIN_WIDTH_FOR_FOUR_PICTURES = 380
 
 function ComboCard({ summary, onPress }: ComboCardProps) {
-    const { combo, parts, matchCount, resultCounts, launchTotals } = summary
+    const { combo, parts, matchCount, resultCounts, launchTotals, totalWeightG } = summary
+    const notation = suggestNameForParts(parts)
     const save = useSave()
     const { width } = useWindowDimensions()
     const pictureSize = parts.length > 3 && width < MIN_WIDTH_FOR_FOUR_PICTURES ? 36 : 52
@@ -45,11 +53,18 @@ function ComboCard({ summary, onPress }: ComboCardProps) {
                         {hasFewMatches(resultCounts) && <Badge label="Few matches" />}
                         <SyncMark synced={combo.synced} rejection={combo.rejection} />
                     </View>
+                    {notation !== '' && notation !== combo.name && (
+                        <Text variant="secondary" color="text" numberOfLines={1}>
+                            {notation}
+                        </Text>
+                    )}
                     <Text variant="secondary">
                         {joinDetails([
                             matchCount > 0 ? formatResultCounts(resultCounts) : 'No matches',
                             formatLaunchCount(launchTotals.count),
-                            formatWeight(summary.totalWeightG),
+                            totalWeightG === null
+                                ? `weight ${NO_VALUE}`
+                                : formatWeight(totalWeightG),
                         ])}
                     </Text>
                 </View>

@@ -7,6 +7,7 @@ import IconTile from '@ripline/components/atoms/IconTile'
 import Text from '@ripline/components/atoms/Text'
 import ComboPicture from '@ripline/components/molecules/ComboPicture'
 import ListRow from '@ripline/components/molecules/ListRow'
+import Section from '@ripline/components/molecules/Section'
 import SectionHeader from '@ripline/components/molecules/SectionHeader'
 import Statistic from '@ripline/components/molecules/Statistic'
 import StatisticRow from '@ripline/components/molecules/StatisticRow'
@@ -78,7 +79,7 @@ export default function ComboRecordHeader({ summary, analysis }: ComboRecordHead
                     <Text variant="secondary">
                         {`In ${formatMatchCount(
                             sharedMatchCount,
-                        )} with several combos, only this combo's own battles count.`}
+                        )} with several combos, only this combo’s own battles count.`}
                     </Text>
                 )}
             </ResultsCard>
@@ -105,9 +106,13 @@ export default function ComboRecordHeader({ summary, analysis }: ComboRecordHead
             <FinishSection title="How it wins" finishCounts={analysis.wonFinishCounts} />
             <FinishSection title="How it loses" finishCounts={analysis.lostFinishCounts} />
             {sumResultCounts(battleCounts) === 0 && (
-                <Text variant="secondary">
-                    Score a match battle by battle to see how this combo wins and loses.
-                </Text>
+                <Section title="How it wins and loses">
+                    <Card>
+                        <Text color="textMuted">
+                            Score a match battle by battle, and its finishes appear here.
+                        </Text>
+                    </Card>
+                </Section>
             )}
             <View style={styles.listHeader}>
                 <SectionHeader title="Against each blade" detail="Your record" />

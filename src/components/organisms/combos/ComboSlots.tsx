@@ -28,7 +28,7 @@ export default function ComboSlots({ parts, onChange }: ComboSlotsProps) {
 
     const renderSlot = (type: PartType, part?: CollectionPart) => {
         const typeLabel = PART_TYPE_LABELS[type].singular
-        const prompt = type === 'other' ? 'Optional' : `Choose a ${type}`
+        const prompt = type === 'other' ? 'Optional, such as an assist blade' : `Choose a ${type}`
         const weight = part?.weightG ? formatWeight(part.weightG) : 'weight unknown'
         return (
             <ListRow
@@ -45,7 +45,9 @@ export default function ComboSlots({ parts, onChange }: ComboSlotsProps) {
                     )
                 }
                 title={part?.name ?? typeLabel}
-                subtitle={part ? joinDetails([typeLabel, weight]) : prompt}
+                subtitle={
+                    part ? joinDetails([part.catalogPart?.kind || typeLabel, weight]) : prompt
+                }
                 chevron
                 onPress={() => setOpenType(type)}
             />

@@ -29,7 +29,7 @@ interface SlotPickerSheetProps {
     onClose: () => void
 }
 
-const SECTION_TITLES = { collection: 'Your collection', catalogue: 'Add from the catalogue' }
+const SECTION_TITLES = { collection: 'Your collection', catalogue: 'Add from the Catalogue' }
 
 const PICTURE_SIZE = 48
 
@@ -61,15 +61,16 @@ export default function SlotPickerSheet({
         const outcome = await save(thunk)
         if (outcome.isSaved) {
             onPick(outcome.result.id)
-            showSuccessToast(`Added ${name} to your collection`)
+            showSuccessToast(`${name} added to your collection`)
         }
     })
 
     const getRowProps = ({ source, part }: SlotOption) => {
+        const weight = part.weightG !== null && formatWeight(part.weightG)
         if (source === 'catalogue') {
             return {
                 leading: <PartPicture part={part} size={PICTURE_SIZE} />,
-                subtitle: joinDetails([part.generation, part.series, formatWeight(part.weightG)]),
+                subtitle: joinDetails([part.series, part.generation, weight]),
                 trailing: <Icon name="plus-circle-outline" color="accent" />,
                 accessibilityLabel: `Add ${part.name}, ${part.series}`,
                 onPress: () => addPart(part.name, addCatalogPart(part.id)),
@@ -80,7 +81,11 @@ export default function SlotPickerSheet({
             role: 'radio' as const,
             'aria-checked': isSelected,
             leading: <PartPicture part={part.picture} size={PICTURE_SIZE} />,
-            subtitle: joinDetails([part.series, formatWeight(part.weightG)]),
+            subtitle: joinDetails([
+                part.ownedPart.catalogPartId === null && 'Custom',
+                part.series,
+                weight,
+            ]),
             trailing: isSelected && <Icon name="check" color="accent" />,
             onPress: () => onPick(part.id),
         }
