@@ -23,6 +23,35 @@ test('empty', async ({ account, phone, page, capture }) => {
     await capture('empty-offline')
 })
 
+test('without the server', async ({ account, phone, page, capture }) => {
+    await phone.injectRequestFault('GET /sync', 'unreachable')
+    await phone.launch(account)
+    await openFromMenu(page, 'Collection')
+    await expect(page.getByText('may not be on this phone yet')).toBeVisible()
+    await capture('sync-error')
+})
+
+test('without the catalogue', async ({ account, phone, page, capture }) => {
+    await account.seedDemoSeason()
+    await phone.injectRequestFault('GET /catalogue', 'unreachable')
+    await phone.launch(account)
+    await openFromMenu(page, 'Collection')
+    await expect(page.getByText('Part names appear once')).toBeVisible()
+    await capture('catalogue-missing')
+})
+
+test('part deleted on another phone', async ({ account, phone, page, capture }) => {
+    const ownedPart = ownedPartFactory.build({ customName: 'Prototype' })
+    await account.seedRecords({ ownedParts: [ownedPart] })
+    await phone.launch(account)
+    await openFromMenu(page, 'Collection')
+    await clickButton(page, /^Prototype/)
+    const deletedAt = new Date().toISOString()
+    await account.seedRecords({ ownedParts: [{ ...ownedPart, updatedAt: deletedAt, deletedAt }] })
+    await expect(page.getByText('This part was deleted.')).toBeVisible()
+    await capture('editor-deleted')
+})
+
 test('custom part', async ({ account, phone, page, capture }) => {
     await account.seedRecords({
         ownedParts: [ownedPartFactory.build({ customName: 'Prototype', customType: 'bit' })],

@@ -58,7 +58,7 @@ test('combo editor', async ({ account, phone, page, capture }) => {
     await pressButton(page, 'Cancel')
     await pressButton(page, /^Bit: /)
     await page.getByRole('searchbox', { name: 'Search by name or code' }).fill('ru')
-    await expect(page.getByText('Add from the catalogue')).toBeVisible()
+    await expect(page.getByText('Add from the Catalogue')).toBeVisible()
     await capture('slot-picker')
     await page.getByRole('searchbox', { name: 'Search by name or code' }).fill('Prototype')
     await capture('slot-picker-custom')
