@@ -60,6 +60,8 @@ export function createPreview(api: string | null): {
             async openAppSettings() {
                 device.settingsOpenCount += 1
             },
+            // The preview has no system-drawn controls to restyle.
+            setColorScheme() {},
         },
         prefetchImage: url => Image.prefetch(url),
         DatePicker: BrowserDatePicker,

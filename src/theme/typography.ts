@@ -41,3 +41,13 @@ export const typography = {
 } satisfies Record<string, TextStyle>
 
 export type TextVariant = keyof typeof typography
+
+const MAX_DISPLAY_FONT_SCALE = 1.3
+const MAX_BODY_FONT_SCALE = 2
+
+/** Display text is already large, so it follows the system font scale less than body text. */
+export function getMaxFontScale(variant: TextVariant): number {
+    return typography[variant].fontFamily === fonts.display
+        ? MAX_DISPLAY_FONT_SCALE
+        : MAX_BODY_FONT_SCALE
+}

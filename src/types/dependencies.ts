@@ -46,6 +46,8 @@ export interface FileSharer {
 export interface SystemSettings {
     /** Opens the app's page in the system settings. */
     openAppSettings(): Promise<void>
+    /** Sets the scheme of what the system draws for the app: spinners, scroll bars, the share sheet. */
+    setColorScheme(preference: 'system' | 'dark' | 'light'): void
 }
 
 /** An inline picker. The app supplies the surrounding sheet. */

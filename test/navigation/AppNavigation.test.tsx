@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native'
+import { Keyboard } from 'react-native'
 
 import { createSignedInPhone } from '../support/phones'
 import { openFromMenu, press, renderApp } from '../support/renderApp'
@@ -21,6 +22,25 @@ it.each(['Catalogue', 'Collection', 'Combos', 'Launch Log', 'Matches', 'Opponent
         expect(screen.getByRole('heading', { name })).toBeOnTheScreen()
     },
 )
+
+it('applies the chosen theme to system-drawn controls', async () => {
+    const phone = await createSignedInPhone()
+    await renderApp(phone)
+    await openFromMenu('Settings')
+
+    await press('Light', 'radio')
+
+    expect(phone.nativeColorScheme).toBe('light')
+})
+
+it('dismisses the keyboard when the menu opens', async () => {
+    await renderApp(await createSignedInPhone())
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear()
+
+    await press('Open menu')
+
+    expect(dismissKeyboard).toHaveBeenCalled()
+})
 
 it('offers Retry when storage cannot be read at start', async () => {
     const phone = await createSignedInPhone()

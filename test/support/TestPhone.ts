@@ -31,6 +31,7 @@ export class TestPhone<Client extends ApiClient> implements AppDependencies {
     hapticTickCount = 0
     isScreenKeptAwake = false
     openedSettingsCount = 0
+    nativeColorScheme = 'system'
     readonly sharedFiles: SharedFile[] = []
     readonly prefetchedUrls: string[] = []
 
@@ -48,6 +49,7 @@ export class TestPhone<Client extends ApiClient> implements AppDependencies {
         openAppSettings: async () => {
             this.openedSettingsCount += 1
         },
+        setColorScheme: (preference: string) => (this.nativeColorScheme = preference),
     }
     readonly prefetchImage = async (url: string) => this.prefetchedUrls.push(url)
     DatePicker: AppDependencies['DatePicker'] = () => null

@@ -1,34 +1,33 @@
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import { truncateCodePoints } from '@ripline/domain/text'
-import { type ColorName, getTint, radii, useTheme } from '@ripline/theme'
+import { createStylesHook, getTint, radii } from '@ripline/theme'
 
 import Text from './Text'
 
 interface AvatarProps {
     name: string
-    color?: ColorName
-    size?: number
 }
 
 /** The initial of a name in a circle. It is decorative: show the name beside it. */
-export default function Avatar({ name, color = 'info', size = 40 }: AvatarProps) {
-    const { colors } = useTheme()
+export default function Avatar({ name }: AvatarProps) {
+    const styles = useStyles()
     return (
-        <View
-            aria-hidden
-            style={[
-                styles.circle,
-                { width: size, height: size, backgroundColor: getTint(colors[color]) },
-            ]}
-        >
-            <Text variant="number" color={color}>
+        <View aria-hidden style={styles.circle}>
+            <Text variant="number" color="info">
                 {truncateCodePoints(name.toUpperCase(), 1)}
             </Text>
         </View>
     )
 }
 
-const styles = StyleSheet.create({
-    circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
-})
+const useStyles = createStylesHook(({ colors }) => ({
+    circle: {
+        width: 40,
+        height: 40,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.pill,
+        backgroundColor: getTint(colors.info),
+    },
+}))

@@ -5,16 +5,14 @@ interface CheckboxProps {
     label: string
     checked: boolean
     onChange: (checked: boolean) => void
-    disabled?: boolean
 }
 
-export default function Checkbox({ label, checked, onChange, disabled }: CheckboxProps) {
+export default function Checkbox({ label, checked, onChange }: CheckboxProps) {
     return (
         <IconButton
             icon={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
             label={label}
             checked={checked}
-            disabled={disabled}
             onPress={() => onChange(!checked)}
         />
     )

@@ -18,7 +18,6 @@ interface ChipProps {
     /** Shows only `icon`; `label` remains the accessible label. */
     iconOnly?: boolean
     accessibilityLabel?: string
-    disabled?: boolean
 }
 
 const ROLES = {
@@ -38,7 +37,6 @@ export default function Chip({
     leading,
     iconOnly = false,
     accessibilityLabel,
-    disabled,
 }: ChipProps) {
     const styles = useStyles()
     const role = ROLES[variant]
@@ -48,7 +46,6 @@ export default function Chip({
             role={role}
             aria-label={accessibilityLabel ?? (variant === 'removable' ? `Remove ${label}` : label)}
             aria-checked={role === 'button' ? undefined : selected}
-            disabled={disabled}
             onPress={() => onPress()}
             style={styles.target}
         >

@@ -3,17 +3,15 @@ import { StyleSheet } from 'react-native'
 import { radii, spacing } from '@ripline/theme'
 
 import Button from './Button'
-import type { IconName } from './Icon'
 
 interface FloatingButtonProps {
     label: string
     onPress: () => void
-    icon?: IconName
 }
 
 /** Render it as the last child of `Screen`, after the list. */
-export default function FloatingButton({ label, onPress, icon = 'plus' }: FloatingButtonProps) {
-    return <Button label={label} icon={icon} onPress={onPress} style={styles.button} />
+export default function FloatingButton({ label, onPress }: FloatingButtonProps) {
+    return <Button label={label} icon="plus" onPress={onPress} style={styles.button} />
 }
 
 const styles = StyleSheet.create({

@@ -8,7 +8,6 @@ import Text from './Text'
 
 interface LogoProps {
     large?: boolean
-    showName?: boolean
 }
 
 const RING_PATH = buildSegmentPath({
@@ -19,7 +18,7 @@ const RING_PATH = buildSegmentPath({
     skewDegrees: 26,
 })
 
-export default function Logo({ large = false, showName = true }: LogoProps) {
+export default function Logo({ large = false }: LogoProps) {
     const { colors } = useTheme()
     const size = large ? 42 : 30
     return (
@@ -28,7 +27,7 @@ export default function Logo({ large = false, showName = true }: LogoProps) {
                 <Path d={RING_PATH} fill={colors.accent} />
                 <Circle cx={50} cy={50} r={15} fill={colors.accent} />
             </Svg>
-            {showName && <Text variant={large ? 'headline' : 'title'}>Ripline</Text>}
+            <Text variant={large ? 'headline' : 'title'}>Ripline</Text>
         </View>
     )
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import Icon, { type IconName } from '@ripline/components/atoms/Icon'
 import Text from '@ripline/components/atoms/Text'
 import Touchable from '@ripline/components/atoms/Touchable'
+import { useAlertAnnouncement } from '@ripline/hooks/useAlertAnnouncement'
 import { getTint, radii, sizes, spacing, useTheme } from '@ripline/theme'
 
 interface BannerProps {
@@ -23,11 +24,13 @@ const TONES = {
 export default function Banner({ message, tone = 'info', icon, action }: BannerProps) {
     const { colors } = useTheme()
     const { color, icon: toneIcon } = TONES[tone]
+    const isAlert = tone === 'error' || tone === 'warning'
+    useAlertAnnouncement(isAlert ? message : undefined)
     return (
         <View style={[styles.banner, { backgroundColor: getTint(colors[color]) }]}>
             <Icon name={icon ?? toneIcon} size={18} color={color} />
             <Text
-                role={tone === 'error' || tone === 'warning' ? 'alert' : 'status'}
+                role={isAlert ? 'alert' : 'status'}
                 accessibilityLiveRegion="polite"
                 color={color}
                 style={styles.message}

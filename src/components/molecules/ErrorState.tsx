@@ -7,7 +7,6 @@ interface ErrorStateProps {
     /** The cause, in the player's words. */
     message: string
     icon?: IconName
-    isRetrying?: boolean
     onRetry: () => void
 }
 
@@ -15,7 +14,6 @@ export default function ErrorState({
     title = 'Something went wrong',
     message,
     icon = 'alert-circle-outline',
-    isRetrying,
     onRetry,
 }: ErrorStateProps) {
     return (
@@ -24,7 +22,7 @@ export default function ErrorState({
             iconColor="error"
             title={title}
             message={message}
-            action={{ label: 'Retry', loading: isRetrying, onPress: onRetry }}
+            action={{ label: 'Retry', onPress: onRetry }}
         />
     )
 }

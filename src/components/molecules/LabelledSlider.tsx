@@ -11,7 +11,6 @@ interface LabelledSliderProps {
     valueText?: string
     minimum: number
     maximum: number
-    step?: number
     color?: ColorName
     onChange: (value: number) => void
 }
@@ -22,7 +21,6 @@ export default function LabelledSlider({
     valueText = String(value),
     minimum,
     maximum,
-    step = 1,
     color = 'accent',
     onChange,
 }: LabelledSliderProps) {
@@ -42,7 +40,7 @@ export default function LabelledSlider({
                 value={value}
                 minimumValue={minimum}
                 maximumValue={maximum}
-                step={step}
+                step={1}
                 tapToSeek
                 onValueChange={onChange}
                 minimumTrackTintColor={colors[color]}

@@ -1,4 +1,5 @@
 import { DrawerActions, useNavigation } from '@react-navigation/native'
+import { Keyboard } from 'react-native'
 
 import IconButton from '@ripline/components/atoms/IconButton'
 
@@ -16,7 +17,11 @@ const BUTTONS = {
 
 export default function NavigationButton({ kind, onPress }: NavigationButtonProps) {
     const navigation = useNavigation()
-    const navigate = () =>
-        kind === 'menu' ? navigation.dispatch(DrawerActions.openDrawer()) : navigation.goBack()
+    const openMenu = () => {
+        // The drawer dismisses the keyboard only when a swipe opens it.
+        Keyboard.dismiss()
+        navigation.dispatch(DrawerActions.openDrawer())
+    }
+    const navigate = kind === 'menu' ? openMenu : () => navigation.goBack()
     return <IconButton {...BUTTONS[kind]} color="text" onPress={onPress ?? navigate} />
 }

@@ -3,14 +3,12 @@ import EmptyState from './EmptyState'
 interface NoResultsStateProps {
     title?: string
     message?: string
-    clearLabel?: string
     onClear: () => void
 }
 
 export default function NoResultsState({
     title = 'Nothing found',
     message = 'Check the spelling, or try fewer filters.',
-    clearLabel = 'Clear filters',
     onClear,
 }: NoResultsStateProps) {
     return (
@@ -19,7 +17,7 @@ export default function NoResultsState({
             iconColor="textMuted"
             title={title}
             message={message}
-            secondaryAction={{ label: clearLabel, onPress: onClear }}
+            secondaryAction={{ label: 'Clear filters', onPress: onClear }}
         />
     )
 }

@@ -1,13 +1,14 @@
 import { type ReactNode, useDeferredValue, useEffect } from 'react'
-import { Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native'
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, TextInput, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller'
 import Animated from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { useEntranceAnimation } from '@ripline/hooks/useEntranceAnimation'
-import { createStylesHook } from '@ripline/theme'
+import { ANIMATION_DURATION_MS, createStylesHook } from '@ripline/theme'
 
+import { hideToast } from './toast'
 import ToastHost from './ToastHost'
 
 interface OverlayProps {
@@ -23,6 +24,19 @@ const TOP_MARGIN = 56
 
 const FADE_IN = { from: { opacity: 0 } }
 
+/** Android shows no keyboard for an `autoFocus` input that mounts before its window has focus. */
+function refocusInput() {
+    const input = TextInput.State.currentlyFocusedInput()
+    if (input && !KeyboardController.isVisible()) {
+        input.blur()
+        input.focus()
+    }
+}
+
+function scheduleRefocus() {
+    setTimeout(refocusInput, ANIMATION_DURATION_MS)
+}
+
 /** The native modal window of sheets and dialogs. Its children are mounted only while visible. */
 export default function Overlay({ visible, label, onClose, children }: OverlayProps) {
     const styles = useStyles()
@@ -34,6 +48,8 @@ export default function Overlay({ visible, label, onClose, children }: OverlayPr
     useEffect(() => {
         if (visible) {
             Keyboard.dismiss()
+            // The expiry of a toast underneath would make its host the active one, behind this window.
+            hideToast()
         }
     }, [visible])
 
@@ -47,6 +63,7 @@ export default function Overlay({ visible, label, onClose, children }: OverlayPr
             navigationBarTranslucent
             aria-label={label}
             onRequestClose={onClose}
+            onShow={Platform.OS === 'android' ? scheduleRefocus : undefined}
         >
             <GestureHandlerRootView style={styles.fill}>
                 <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, fadeIn]} />

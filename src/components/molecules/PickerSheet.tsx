@@ -1,14 +1,9 @@
-import type { ReactNode } from 'react'
-
 import BottomSheet, { type BottomSheetProps } from './BottomSheet'
 import SearchableList, { type SearchableListProps } from './SearchableList'
 
 interface PickerSheetProps<Item>
     extends SearchableListProps<Item>,
-        Pick<BottomSheetProps, 'visible' | 'title' | 'onClose' | 'footer'> {
-    /** Sheets and dialogs that open over this sheet. */
-    children?: ReactNode
-}
+        Pick<BottomSheetProps, 'visible' | 'title' | 'onClose' | 'footer'> {}
 
 /** The search text resets each time it opens. The caller closes it when a row is picked. */
 export default function PickerSheet<Item>({
@@ -16,7 +11,6 @@ export default function PickerSheet<Item>({
     title,
     onClose,
     footer,
-    children,
     ...listProps
 }: PickerSheetProps<Item>) {
     return (
@@ -29,7 +23,6 @@ export default function PickerSheet<Item>({
             fullHeight
         >
             <SearchableList {...listProps} />
-            {children}
         </BottomSheet>
     )
 }

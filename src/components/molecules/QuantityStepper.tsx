@@ -5,8 +5,6 @@ import Text from '@ripline/components/atoms/Text'
 import { createStylesHook, radii } from '@ripline/theme'
 
 interface QuantityStepperProps {
-    /** Completes the accessible labels: "Decrease <label>" and "Increase <label>". */
-    label?: string
     value: number
     minimum: number
     maximum: number
@@ -14,7 +12,6 @@ interface QuantityStepperProps {
 }
 
 export default function QuantityStepper({
-    label = 'quantity',
     value,
     minimum,
     maximum,
@@ -26,7 +23,7 @@ export default function QuantityStepper({
             <IconButton
                 icon="minus"
                 color="text"
-                label={`Decrease ${label}`}
+                label="Decrease quantity"
                 disabled={value <= minimum}
                 onPress={() => onChange(value - 1)}
             />
@@ -41,7 +38,7 @@ export default function QuantityStepper({
             <IconButton
                 icon="plus"
                 color="text"
-                label={`Increase ${label}`}
+                label="Increase quantity"
                 disabled={value >= maximum}
                 onPress={() => onChange(value + 1)}
             />

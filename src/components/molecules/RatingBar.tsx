@@ -12,7 +12,6 @@ interface RatingBarProps {
     color: ColorName
     /** Stacks the text over the bar, for several bars in one row. */
     compact?: boolean
-    accessibilityLabel?: string
 }
 
 const LABEL_WIDTH = 62
@@ -24,17 +23,11 @@ export default function RatingBar({
     fraction,
     color,
     compact = false,
-    accessibilityLabel,
 }: RatingBarProps) {
     const { fontScale } = useWindowDimensions()
     const text = `${label} ${valueText}`.trim()
     return (
-        <View
-            accessible
-            role="img"
-            aria-label={accessibilityLabel ?? text}
-            style={compact ? styles.compact : styles.row}
-        >
+        <View accessible role="img" aria-label={text} style={compact ? styles.compact : styles.row}>
             {compact ? (
                 <>
                     <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.2}>

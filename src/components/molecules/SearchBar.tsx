@@ -2,7 +2,7 @@ import { TextInput, type TextInputProps, View } from 'react-native'
 
 import Icon from '@ripline/components/atoms/Icon'
 import IconButton from '@ripline/components/atoms/IconButton'
-import { createStylesHook, fonts, radii, spacing, useTheme } from '@ripline/theme'
+import { createStylesHook, fonts, getMaxFontScale, radii, spacing, useTheme } from '@ripline/theme'
 
 interface SearchBarProps
     extends Pick<TextInputProps, 'autoFocus' | 'maxLength' | 'onSubmitEditing'> {
@@ -26,6 +26,7 @@ export default function SearchBar({ accessibilityLabel, ...inputProps }: SearchB
                 autoCorrect={false}
                 enterKeyHint="search"
                 keyboardAppearance={scheme}
+                maxFontSizeMultiplier={getMaxFontScale('body')}
                 placeholderTextColor={colors.textMuted}
                 cursorColor={colors.accent}
                 style={styles.input}

@@ -98,6 +98,7 @@ export default function SearchableList<Item>({
                 ListEmptyComponent={createLabel === null ? emptyState : null}
                 maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
                 keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="on-drag"
                 contentContainerStyle={listContentStyles.default}
             />
         </View>

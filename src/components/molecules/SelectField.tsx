@@ -9,14 +9,11 @@ import { spacing } from '@ripline/theme'
 interface SelectFieldProps {
     label: string
     value?: string | null
-    placeholder?: string
     /** Set to null to give the value the full width. */
     icon?: IconName | null
     /** The most lines that the value may take. */
     lineCount?: number
     error?: string
-    hint?: string
-    disabled?: boolean
     onPress: () => void
     style?: StyleProp<ViewStyle>
 }
@@ -25,19 +22,16 @@ interface SelectFieldProps {
 export default function SelectField({
     label,
     value,
-    placeholder = 'Choose',
     icon = 'chevron-down',
     lineCount = 2,
-    disabled,
     onPress,
     ...frameProps
 }: SelectFieldProps) {
-    const text = value || placeholder
+    const text = value || 'Choose'
     return (
         <FieldFrame {...frameProps}>
             <Touchable
                 aria-label={`${label}: ${text}`}
-                disabled={disabled}
                 onPress={() => onPress()}
                 style={styles.target}
             >

@@ -1,12 +1,19 @@
-import { type ReactNode, type Ref, useState } from 'react'
-import { type StyleProp, TextInput, type TextInputProps, View, type ViewStyle } from 'react-native'
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react'
+import {
+    Pressable,
+    type StyleProp,
+    TextInput,
+    type TextInputProps,
+    View,
+    type ViewStyle,
+} from 'react-native'
 
 import FieldFrame, { FIELD_PADDING } from '@ripline/components/atoms/FieldFrame'
 import IconButton from '@ripline/components/atoms/IconButton'
 import Text from '@ripline/components/atoms/Text'
 import { formatInteger } from '@ripline/domain/format'
 import { countCodePoints } from '@ripline/domain/text'
-import { createStylesHook, fonts, spacing, typography, useTheme } from '@ripline/theme'
+import { createStylesHook, fonts, getMaxFontScale, typography, useTheme } from '@ripline/theme'
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
     ref?: Ref<TextInput>
@@ -36,6 +43,7 @@ function formatCounter(value: string, characterLimit: number): string | undefine
 }
 
 export default function TextField({
+    ref,
     label,
     error,
     hint,
@@ -52,23 +60,29 @@ export default function TextField({
 }: TextFieldProps) {
     const styles = useStyles()
     const { colors, scheme } = useTheme()
+    const inputRef = useRef<TextInput>(null)
+    useImperativeHandle(ref, () => inputRef.current as TextInput, [])
     const [isFocused, setIsFocused] = useState(false)
     const [isRevealed, setIsRevealed] = useState(false)
     const counter = characterLimit ? formatCounter(inputProps.value, characterLimit) : undefined
     return (
         <FieldFrame isFocused={isFocused} error={error} hint={hint} counter={counter} style={style}>
             <View style={styles.body}>
-                <Text aria-hidden variant="secondary" numberOfLines={1} style={styles.label}>
-                    {label}
-                </Text>
+                {/* It extends the input's touch target: Android ignores `hitSlop` on an input. */}
+                <Pressable aria-hidden tabIndex={-1} onPress={() => inputRef.current?.focus()}>
+                    <Text variant="secondary" numberOfLines={1} style={styles.label}>
+                        {label}
+                    </Text>
+                </Pressable>
                 <TextInput
+                    ref={inputRef}
                     aria-label={label}
                     accessibilityHint={error ?? hint}
                     keyboardAppearance={scheme}
                     placeholderTextColor={colors.textMuted}
                     cursorColor={colors.accent}
                     secureTextEntry={secureTextEntry && !isRevealed}
-                    hitSlop={LABEL_HIT_SLOP}
+                    maxFontSizeMultiplier={getMaxFontScale(headline ? 'headline' : 'body')}
                     onFocus={event => {
                         setIsFocused(true)
                         onFocus?.(event)
@@ -104,9 +118,6 @@ export default function TextField({
         </FieldFrame>
     )
 }
-
-// Extends the input's touch target over its label.
-const LABEL_HIT_SLOP = { top: spacing.xl }
 
 const useStyles = createStylesHook(({ colors }) => ({
     body: { flex: 1 },

@@ -1,4 +1,6 @@
 import { type ComponentProps, useEffect, useRef } from 'react'
+import { StyleSheet } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, {
@@ -32,7 +34,7 @@ const config: ToastConfig = {
 const ANIMATED = { type: 'timing', duration: ANIMATION_DURATION_MS } as const
 const IMMEDIATE = { type: 'timing', duration: 0 } as const
 
-/** Displays toasts. The app mounts one and each `Overlay` another; the last one mounted is used. */
+/** Displays toasts. The app mounts one and each `Overlay` another; the last one rendered is used. */
 export default function ToastHost({ position = 'bottom' }: ToastHostProps) {
     const insets = useSafeAreaInsets()
     const isMotionReduced = useReducedMotion()
@@ -49,19 +51,28 @@ export default function ToastHost({ position = 'bottom' }: ToastHostProps) {
     )
 
     return (
-        <Toast
-            config={config}
-            position={position}
-            topOffset={insets.top + spacing.sm}
-            bottomOffset={insets.bottom + sizes.floatingButtonClearance}
-            keyboardOffset={sizes.floatingButtonClearance}
-            animationConfig={isMotionReduced ? IMMEDIATE : ANIMATED}
-            onShow={toast => {
-                visibleToastRef.current = toast
-            }}
-            onHide={() => {
-                visibleToastRef.current = null
-            }}
-        />
+        <KeyboardStickyView
+            enabled={position === 'bottom'}
+            offset={{ opened: insets.bottom }}
+            style={[StyleSheet.absoluteFill, styles.passThrough]}
+        >
+            <Toast
+                config={config}
+                position={position}
+                topOffset={insets.top + spacing.sm}
+                bottomOffset={insets.bottom + sizes.floatingButtonClearance}
+                // The library's own keyboard avoidance works on iOS only.
+                avoidKeyboard={false}
+                animationConfig={isMotionReduced ? IMMEDIATE : ANIMATED}
+                onShow={toast => {
+                    visibleToastRef.current = toast
+                }}
+                onHide={() => {
+                    visibleToastRef.current = null
+                }}
+            />
+        </KeyboardStickyView>
     )
 }
+
+const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } })

@@ -34,3 +34,7 @@ export function showInfoToast(message: string, action?: ToastAction) {
 export function showUndoToast(message: string, onUndo: () => void) {
     showToast('info', message, { label: 'Undo', onPress: onUndo })
 }
+
+export function hideToast() {
+    Toast.hide()
+}

@@ -1,4 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native'
+import { createRef } from 'react'
+import type { TextInput } from 'react-native'
 
 import TextField from '@ripline/components/molecules/TextField'
 
@@ -12,6 +14,15 @@ it('counts code points near the limit', () => {
     render(<TextField label="Name" value={'🌀'.repeat(9)} characterLimit={10} />)
 
     expect(screen.getByText('9 / 10')).toBeOnTheScreen()
+})
+
+it('focuses the input when its label is pressed', () => {
+    const inputRef = createRef<TextInput>()
+    render(<TextField ref={inputRef} label="Name" value="" />)
+
+    fireEvent.press(screen.getByText('Name', { includeHiddenElements: true }))
+
+    expect(inputRef.current?.focus).toHaveBeenCalledTimes(1)
 })
 
 it('reveals a password on request', () => {

@@ -1,8 +1,12 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native'
 
 import ToastHost from '@ripline/components/molecules/ToastHost'
 import BottomSheet from '@ripline/components/molecules/BottomSheet'
-import { showSuccessToast, showUndoToast } from '@ripline/components/molecules/toast'
+import {
+    showErrorToast,
+    showSuccessToast,
+    showUndoToast,
+} from '@ripline/components/molecules/toast'
 
 jest.useFakeTimers()
 
@@ -45,4 +49,15 @@ it('does not repeat an expired toast when the sheet closes', () => {
     screen.rerender(createApp({ isSheetVisible: false }))
 
     expect(screen.queryByText('Saved')).toBeNull()
+})
+
+it('shows a toast inside the open sheet after an earlier toast has expired', () => {
+    render(createApp({ isSheetVisible: false }))
+    act(() => showSuccessToast('Saved'))
+    screen.rerender(createApp({ isSheetVisible: true }))
+    act(() => jest.advanceTimersByTime(3000))
+
+    act(() => showErrorToast('Could not save'))
+
+    expect(within(screen.getByLabelText('Part')).getByText('Could not save')).toBeOnTheScreen()
 })

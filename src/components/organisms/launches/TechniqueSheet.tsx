@@ -33,26 +33,29 @@ export default function TechniqueSheet({
         rules: { validate: validateTechnique },
     })
     const submit = handleSubmit(values => onSubmit(cleanSingleLineText(values.technique)))
+    // The prompt replaces the sheet: iOS leaves a modal on screen if it closes with one nested in it.
     return (
-        <BottomSheet
-            visible
-            title="Technique"
-            onClose={fieldState.isDirty ? discardDialog.open : onClose}
-            footer={<Button label="Done" onPress={submit} />}
-        >
-            {note ? <Text color="textMuted">{note}</Text> : null}
-            <TechniqueField
-                value={field.value}
-                error={fieldState.error?.message}
-                onChangeText={field.onChange}
-                onSubmitEditing={() => submit()}
-            />
+        <>
+            <BottomSheet
+                visible={!discardDialog.isOpen}
+                title="Technique"
+                onClose={fieldState.isDirty ? discardDialog.open : onClose}
+                footer={<Button label="Done" onPress={submit} />}
+            >
+                {note ? <Text color="textMuted">{note}</Text> : null}
+                <TechniqueField
+                    value={field.value}
+                    error={fieldState.error?.message}
+                    onChangeText={field.onChange}
+                    onSubmitEditing={() => submit()}
+                />
+            </BottomSheet>
             <ConfirmDialog
                 {...DISCARD_DIALOG_TEXT}
                 visible={discardDialog.isOpen}
                 onConfirm={onClose}
                 onCancel={discardDialog.close}
             />
-        </BottomSheet>
+        </>
     )
 }
