@@ -1,4 +1,4 @@
-import { type StyleProp, View, type ViewStyle } from 'react-native'
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native'
 
 import { createStylesHook, radii, sizes, spacing } from '@ripline/theme'
 
@@ -25,6 +25,8 @@ export default function SegmentedControl<Value extends string | number>({
     style,
 }: SegmentedControlProps<Value>) {
     const styles = useStyles()
+    // At a larger font scale, equal widths would break the longest label inside a word.
+    const widthStyle = useWindowDimensions().fontScale > 1 ? styles.labelWidth : styles.equalWidth
     return (
         <View
             role="radiogroup"
@@ -40,7 +42,7 @@ export default function SegmentedControl<Value extends string | number>({
                         aria-label={option.accessibilityLabel ?? option.label}
                         aria-checked={isSelected}
                         onPress={() => onChange(option.value)}
-                        style={styles.target}
+                        style={[styles.target, widthStyle]}
                     >
                         <View style={[styles.segment, isSelected && styles.selectedSegment]}>
                             <Text
@@ -61,7 +63,9 @@ export default function SegmentedControl<Value extends string | number>({
 const useStyles = createStylesHook(({ colors }) => ({
     track: { flexDirection: 'row', borderRadius: radii.control, backgroundColor: colors.surface },
     raisedTrack: { backgroundColor: colors.surfaceRaised },
-    target: { flex: 1, minHeight: sizes.touchTarget, padding: 3 },
+    target: { minHeight: sizes.touchTarget, padding: 3 },
+    equalWidth: { flex: 1 },
+    labelWidth: { flexGrow: 1, flexShrink: 1 },
     segment: {
         flexGrow: 1,
         justifyContent: 'center',

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import Icon, { type IconName } from '@ripline/components/atoms/Icon'
 import Text from '@ripline/components/atoms/Text'
@@ -21,8 +21,12 @@ const TONES = {
     error: { color: 'error', icon: 'alert-circle-outline' },
 } as const
 
+// With less room, in points per unit of font scale, the action moves under the message.
+const MIN_MESSAGE_WIDTH = 100
+
 export default function Banner({ message, tone = 'info', icon, action }: BannerProps) {
     const { colors } = useTheme()
+    const { fontScale } = useWindowDimensions()
     const { color, icon: toneIcon } = TONES[tone]
     const isAlert = tone === 'error' || tone === 'warning'
     useAlertAnnouncement(isAlert ? message : undefined)
@@ -33,7 +37,7 @@ export default function Banner({ message, tone = 'info', icon, action }: BannerP
                 role={isAlert ? 'alert' : 'status'}
                 accessibilityLiveRegion="polite"
                 color={color}
-                style={styles.message}
+                style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
             >
                 {message}
             </Text>
@@ -51,15 +55,17 @@ export default function Banner({ message, tone = 'info', icon, action }: BannerP
 const styles = StyleSheet.create({
     banner: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
-        gap: 10,
+        justifyContent: 'flex-end',
+        columnGap: 10,
         paddingHorizontal: 14,
         borderRadius: radii.tile,
     },
-    message: { flex: 1, paddingVertical: spacing.sm + 2 },
+    message: { flexGrow: 1, paddingVertical: spacing.sm + 2 },
     action: {
         minWidth: sizes.touchTarget,
-        maxWidth: '40%',
+
         minHeight: sizes.touchTarget,
         justifyContent: 'center',
     },

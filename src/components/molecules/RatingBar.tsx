@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import ProgressBar from '@ripline/components/atoms/ProgressBar'
 import Text from '@ripline/components/atoms/Text'
-import { type ColorName, spacing } from '@ripline/theme'
+import { type ColorName, getMaxFontScale, spacing } from '@ripline/theme'
 
 interface RatingBarProps {
     label: string
@@ -25,6 +25,7 @@ export default function RatingBar({
     compact = false,
 }: RatingBarProps) {
     const { fontScale } = useWindowDimensions()
+    const valueWidth = VALUE_WIDTH * Math.min(fontScale, getMaxFontScale('number'))
     const text = `${label} ${valueText}`.trim()
     return (
         <View accessible role="img" aria-label={text} style={compact ? styles.compact : styles.row}>
@@ -39,11 +40,7 @@ export default function RatingBar({
                 <>
                     <Text style={{ minWidth: LABEL_WIDTH * fontScale }}>{label}</Text>
                     <ProgressBar fraction={fraction} color={color} style={styles.bar} />
-                    <Text
-                        variant="number"
-                        align="right"
-                        style={{ minWidth: VALUE_WIDTH * fontScale }}
-                    >
+                    <Text variant="number" align="right" style={{ minWidth: valueWidth }}>
                         {valueText}
                     </Text>
                 </>

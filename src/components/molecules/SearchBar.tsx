@@ -22,6 +22,8 @@ export default function SearchBar({ accessibilityLabel, ...inputProps }: SearchB
             <TextInput
                 role="searchbox"
                 aria-label={accessibilityLabel ?? inputProps.placeholder}
+                // Android otherwise wraps a long placeholder.
+                numberOfLines={1}
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="search"

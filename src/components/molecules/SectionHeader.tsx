@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         gap: spacing.md,
     },
-    title: { flex: 1 },
+    title: { flex: 1, paddingVertical: 6 },
     detail: { maxWidth: '50%' },
     action: {
         minWidth: sizes.touchTarget,

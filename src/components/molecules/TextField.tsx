@@ -78,6 +78,8 @@ export default function TextField({
                     ref={inputRef}
                     aria-label={label}
                     accessibilityHint={error ?? hint}
+                    // Android otherwise wraps a long placeholder.
+                    numberOfLines={inputProps.multiline ? undefined : 1}
                     keyboardAppearance={scheme}
                     placeholderTextColor={colors.textMuted}
                     cursorColor={colors.accent}

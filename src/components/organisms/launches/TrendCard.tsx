@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 
 import Card from '@ripline/components/atoms/Card'
 import Divider from '@ripline/components/atoms/Divider'
@@ -14,7 +14,7 @@ import {
 } from '@ripline/domain/launches/launchStatistics'
 import type { TrendPoint } from '@ripline/domain/launches/launchTrend'
 import { describeTrendPoint } from '@ripline/domain/launches/trendAxes'
-import { spacing } from '@ripline/theme'
+import { createStylesHook, spacing } from '@ripline/theme'
 
 import TrendChart from './TrendChart'
 
@@ -34,10 +34,11 @@ export default function TrendCard({
     badge,
     emptyMessage = 'No launches',
 }: TrendCardProps) {
+    const styles = useStyles()
     const [touchedPoint, setTouchedPoint] = useState<TrendPoint>()
     return (
         <Card>
-            <View>
+            <View style={styles.summary}>
                 {/* It keeps its space under the read-out, so that the chart does not move. */}
                 <View style={[styles.header, touchedPoint && styles.hidden]}>
                     <Statistic
@@ -92,7 +93,9 @@ export default function TrendCard({
     )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
+    // A read-out that wraps covers the top of the chart.
+    summary: { zIndex: 1 },
     header: {
         flexDirection: 'row',
         flexWrap: 'wrap',
@@ -101,6 +104,6 @@ const styles = StyleSheet.create({
         gap: spacing.xs,
     },
     hidden: { opacity: 0 },
-    readout: { position: 'absolute', top: 0, left: 0, right: 0 },
+    readout: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.surface },
     emptyChart: { minHeight: 150, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-})
+}))

@@ -161,6 +161,7 @@ const useStyles = createStylesHook(({ colors }) => ({
         flexDirection: 'row',
         flexWrap: 'wrap',
         justifyContent: 'space-between',
+        columnGap: spacing.sm,
     },
     centred: { justifyContent: 'center' },
 }))
