@@ -1,7 +1,4 @@
-import MaterialDesignIcons, {
-    type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons'
-import type { ComponentProps, ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StatusBar, useColorScheme } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 
@@ -15,26 +12,13 @@ interface ThemeProviderProps {
     children: ReactNode
 }
 
-const paperSettings: ComponentProps<typeof PaperProvider>['settings'] = {
-    icon: ({ name, color, size }) => (
-        <MaterialDesignIcons
-            aria-hidden
-            name={name as MaterialDesignIconsIconName}
-            color={color}
-            size={size}
-        />
-    ),
-}
-
 export default function ThemeProvider({ preference, children }: ThemeProviderProps) {
     const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark'
     const theme = themes[preference === 'system' ? systemScheme : preference]
     return (
         <ThemeContext value={theme}>
             <StatusBar barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'} />
-            <PaperProvider theme={theme.paperTheme} settings={paperSettings}>
-                {children}
-            </PaperProvider>
+            <PaperProvider theme={theme.paperTheme}>{children}</PaperProvider>
         </ThemeContext>
     )
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 
-import { type ColorName, getTint, radii, spacing, useTheme } from '@ripline/theme'
+import { type ColorName, getMaxFontScale, getTint, radii, spacing, useTheme } from '@ripline/theme'
 
 import Icon, { type IconName } from './Icon'
 import Text from './Text'
@@ -13,6 +13,9 @@ interface BadgeProps {
     /** For a screen that is read from a distance. */
     large?: boolean
 }
+
+// A large badge sits in a fixed space, such as the gauge.
+const MAX_LARGE_FONT_SCALE = 1.2
 
 export default function Badge({ label, color = 'textMuted', icon, large = false }: BadgeProps) {
     const { colors } = useTheme()
@@ -27,7 +30,12 @@ export default function Badge({ label, color = 'textMuted', icon, large = false 
             ]}
         >
             {icon && <Icon name={icon} size={large ? 17 : 13} color={labelColor} />}
-            <Text variant={large ? 'rowTitle' : 'badge'} color={labelColor} style={styles.label}>
+            <Text
+                variant={large ? 'rowTitle' : 'badge'}
+                color={labelColor}
+                maxFontSizeMultiplier={large ? MAX_LARGE_FONT_SCALE : getMaxFontScale('badge')}
+                style={styles.label}
+            >
                 {label}
             </Text>
         </View>

@@ -1,28 +1,26 @@
-import { Children, isValidElement, type ReactNode } from 'react'
+import { Children, cloneElement, isValidElement, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { spacing } from '@ripline/theme'
+
+import type { ButtonProps } from './Button'
 
 interface ButtonRowProps {
     children: ReactNode
 }
 
-/** Gives each direct child an equal share of the width. */
+/** Gives its `Button` children the same width and height. */
 export default function ButtonRow({ children }: ButtonRowProps) {
     return (
         <View style={styles.row}>
             {Children.toArray(children)
-                .filter(isValidElement)
-                .map(child => (
-                    <View key={child.key} style={styles.cell}>
-                        {child}
-                    </View>
-                ))}
+                .filter(isValidElement<ButtonProps>)
+                .map(child => cloneElement(child, { style: styles.button }))}
         </View>
     )
 }
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', gap: spacing.md },
-    cell: { flex: 1, justifyContent: 'center' },
+    button: { flex: 1 },
 })

@@ -26,6 +26,7 @@ export interface ConfirmDialogProps {
     children?: ReactNode
 }
 
+const DIALOG_PADDING = 20
 const ZOOM_IN = { from: { transform: [{ scale: 0.94 }] } }
 
 /** The caller hides it in each handler. */
@@ -50,6 +51,7 @@ export default function ConfirmDialog({
             <View style={[styles.container, { paddingBottom: insets.bottom + spacing.xl }]}>
                 <Animated.View style={[styles.dialog, zoomIn]}>
                     <ScrollView
+                        tabIndex={0}
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={styles.content}
                     >
@@ -58,24 +60,24 @@ export default function ConfirmDialog({
                         </Text>
                         {message ? <Text color="textMuted">{message}</Text> : null}
                         {children}
-                        <View style={styles.buttons}>
-                            <Button
-                                variant={destructive ? 'danger' : 'primary'}
-                                label={confirmLabel}
-                                loading={loading}
-                                onPress={onConfirm}
-                            />
-                            {alternative && (
-                                <Button variant="secondary" disabled={loading} {...alternative} />
-                            )}
-                            <Button
-                                variant="secondary"
-                                label={cancelLabel}
-                                disabled={loading}
-                                onPress={onCancel}
-                            />
-                        </View>
                     </ScrollView>
+                    <View style={styles.buttons}>
+                        <Button
+                            variant={destructive ? 'danger' : 'primary'}
+                            label={confirmLabel}
+                            loading={loading}
+                            onPress={onConfirm}
+                        />
+                        {alternative && (
+                            <Button variant="secondary" disabled={loading} {...alternative} />
+                        )}
+                        <Button
+                            variant="secondary"
+                            label={cancelLabel}
+                            disabled={loading}
+                            onPress={onCancel}
+                        />
+                    </View>
                 </Animated.View>
             </View>
         </Overlay>
@@ -99,6 +101,6 @@ const useStyles = createStylesHook(({ colors }) => ({
         borderRadius: radii.sheet,
         backgroundColor: colors.surface,
     },
-    content: { gap: spacing.sm, padding: 20 },
-    buttons: { gap: spacing.sm, marginTop: spacing.md },
+    content: { gap: spacing.sm, padding: DIALOG_PADDING, paddingBottom: spacing.sm },
+    buttons: { gap: spacing.sm, padding: DIALOG_PADDING, paddingTop: spacing.md },
 }))

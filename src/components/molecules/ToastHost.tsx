@@ -54,7 +54,8 @@ export default function ToastHost({ position = 'bottom' }: ToastHostProps) {
         <KeyboardStickyView
             enabled={position === 'bottom'}
             offset={{ opened: insets.bottom }}
-            style={[StyleSheet.absoluteFill, styles.passThrough]}
+            pointerEvents="box-none"
+            style={StyleSheet.absoluteFill}
         >
             <Toast
                 config={config}
@@ -74,5 +75,3 @@ export default function ToastHost({ position = 'bottom' }: ToastHostProps) {
         </KeyboardStickyView>
     )
 }
-
-const styles = StyleSheet.create({ passThrough: { pointerEvents: 'box-none' } })

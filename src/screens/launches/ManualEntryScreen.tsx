@@ -76,7 +76,7 @@ export default function ManualEntryScreen({ navigation, route }: RootScreenProps
                     <Button
                         label="Save launch"
                         onPress={() => submit(true)}
-                        style={styles.saveButton}
+                        style={styles.button}
                     />
                 </View>
             }
@@ -147,5 +147,4 @@ export default function ManualEntryScreen({ navigation, route }: RootScreenProps
 const styles = StyleSheet.create({
     buttons: { flexDirection: 'row', gap: spacing.md },
     button: { flexGrow: 1, flexShrink: 1 },
-    saveButton: { flexGrow: 1 },
 })
