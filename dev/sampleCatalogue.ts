@@ -14,14 +14,19 @@ function createProduct(code: string, topName: string, partNames: string[]): Prod
     }
 }
 
-/** An excerpt of the server's catalogue. The ids differ from the server's. */
-export const SAMPLE_CATALOG_PARTS = sampleParts.map(part => ({
-    ...part,
-    id: createPartId(part.name),
-    imageUrl: '',
-    retiredAt: null,
-    updatedAt: '2026-01-01T00:00:00.000Z',
-})) as CatalogPart[]
+/** Completes the rows of a JSON file of parts. The ids differ from the server's. */
+export function createCatalogParts(rows: { name: string }[]): CatalogPart[] {
+    return rows.map(row => ({
+        ...row,
+        id: createPartId(row.name),
+        imageUrl: '',
+        retiredAt: null,
+        updatedAt: '2026-01-01T00:00:00.000Z',
+    })) as CatalogPart[]
+}
+
+/** An excerpt of the server's catalogue. */
+export const SAMPLE_CATALOG_PARTS = createCatalogParts(sampleParts)
 
 export const SAMPLE_PRODUCTS: Product[] = [
     createProduct('BX-01', 'Dran Sword 3-60F', ['Dran Sword', '3-60', 'Flat']),

@@ -10,14 +10,15 @@ import { seedDemoAccount } from './demo/seedDemoAccount'
 import { buildServer, createServerEnvironment, SERVER_BINARY_PATH } from './goServer'
 import { type Mail, startMailCatcher } from './mailCatcher'
 import { OUTPUT_DIRECTORY, PROJECT_DIRECTORY } from './paths'
+import { METRO_PORT_OFFSET, PREVIEW_PORT_OFFSET } from './portOffsets'
 import { probePort, waitUntilReady } from './ports'
 
 const DEFAULT_SERVER_PORT = 8080
 const DATA_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'data')
 
 const serverPort = Number(process.env.RIPLINE_DEV_PORT ?? DEFAULT_SERVER_PORT)
-const metroPort = serverPort + 1
-const previewPort = serverPort + 2
+const metroPort = serverPort + METRO_PORT_OFFSET
+const previewPort = serverPort + PREVIEW_PORT_OFFSET
 const serverUrl = `http://127.0.0.1:${serverPort}`
 const previewUrl = `http://127.0.0.1:${previewPort}`
 
@@ -35,11 +36,10 @@ function printMail({ recipients, subject, text }: Mail) {
 }
 
 function printAddresses(mailPort: number) {
-    const previewQuery = serverPort === DEFAULT_SERVER_PORT ? '' : `?api=${serverUrl}`
     console.log(`
   Ripline is running. Ctrl-C stops it.
 
-  Preview   ${previewUrl}/${previewQuery}
+  Preview   ${previewUrl}/
   Sign in   ${DEMO_ACCOUNT.email} / ${DEMO_ACCOUNT.password}
 
   Server    ${serverUrl} (data in ${path.relative(PROJECT_DIRECTORY, DATA_DIRECTORY)})

@@ -3,10 +3,8 @@ import type { TokenStore } from '@ripline/types/dependencies'
 export const TOKEN_STORAGE_KEY = 'ripline.tokens'
 
 /** Stands in for the keychain. */
-export function createBrowserTokenStore(storageKey: string): TokenStore {
-    return {
-        load: async () => JSON.parse(localStorage.getItem(storageKey) ?? 'null'),
-        save: async tokens => localStorage.setItem(storageKey, JSON.stringify(tokens)),
-        clear: async () => localStorage.removeItem(storageKey),
-    }
+export const browserTokenStore: TokenStore = {
+    load: async () => JSON.parse(localStorage.getItem(TOKEN_STORAGE_KEY) ?? 'null'),
+    save: async tokens => localStorage.setItem(TOKEN_STORAGE_KEY, JSON.stringify(tokens)),
+    clear: async () => localStorage.removeItem(TOKEN_STORAGE_KEY),
 }

@@ -6,12 +6,14 @@ import { foregroundMonitor } from '@ripline/services/native/foregroundMonitor'
 import { createHttpApiClient } from '@ripline/services/network/httpApiClient'
 import type { AppDependencies } from '@ripline/types/dependencies'
 
-import appConfig from '../../app.json'
+import { FakeKeyValueStore } from '../../test/fakes/FakeKeyValueStore'
 import { FakeSensorClient } from '../../test/fakes/FakeSensorClient'
-import { DEMO_ACCOUNT } from '../demo/demoAccount'
-import { FakeApiClient } from '../FakeApiClient'
+import { FakeTokenStore } from '../../test/fakes/FakeTokenStore'
+import { createDemoApiClient } from '../demo/createDemoApiClient'
+import type { FakeApiClient } from '../FakeApiClient'
+import { PREVIEW_PORT_OFFSET } from '../portOffsets'
 import BrowserDatePicker from './BrowserDatePicker'
-import { createBrowserTokenStore, TOKEN_STORAGE_KEY } from './browserTokenStore'
+import { browserTokenStore } from './browserTokenStore'
 import { downloadFile } from './downloadFile'
 import { FaultyKeyValueStore } from './FaultyKeyValueStore'
 
@@ -30,22 +32,25 @@ declare global {
     }
 }
 
-/** `api` is the server's URL, `fake` for the in-memory client, or null for the default server. */
+const getDevelopmentServerUrl = () =>
+    `http://127.0.0.1:${Number(window.location.port) - PREVIEW_PORT_OFFSET}`
+
+/** `api` is a server's URL, `fake` for the in-memory one, or null for that of `npm run dev`. */
 export function createPreview(api: string | null): {
     dependencies: AppDependencies
     controls: PreviewControls
 } {
-    const fakeApi = api === 'fake' ? new FakeApiClient() : null
-    void fakeApi?.signUp(DEMO_ACCOUNT)
-    // The fake's accounts are unknown to the real server, so the two share no stored state.
-    const storageSuffix = fakeApi ? '.fake' : ''
+    const fakeApi = api === 'fake' ? createDemoApiClient() : null
     const sensor = new FakeSensorClient()
-    const storage = new FaultyKeyValueStore(createAsyncStorage(`ripline${storageSuffix}`))
+    // The in-memory server forgets its accounts at a reload, so its phone must forget them too.
+    const storage = new FaultyKeyValueStore(
+        fakeApi ? new FakeKeyValueStore() : createAsyncStorage('ripline'),
+    )
     const device = { hapticTickCount: 0, isKeptAwake: false, settingsOpenCount: 0 }
 
     const dependencies: AppDependencies = {
-        apiClient: fakeApi ?? createHttpApiClient(api ?? appConfig.apiUrl.development),
-        tokenStore: createBrowserTokenStore(TOKEN_STORAGE_KEY + storageSuffix),
+        apiClient: fakeApi ?? createHttpApiClient(api ?? getDevelopmentServerUrl()),
+        tokenStore: fakeApi ? new FakeTokenStore() : browserTokenStore,
         keyValueStore: storage,
         connectivity: connectivityMonitor,
         foreground: foregroundMonitor,

@@ -51,6 +51,7 @@
 
 /* An iframe inherits its preferred colour scheme; the app must follow the system's. */
 .phone iframe {
+    display: block;
     width: 100%;
     height: 100%;
     border: 0;
