@@ -141,4 +141,4 @@ it('stores a first pull of 50,000 launches and 5,000 matches', async () => {
         matchCount: listMatchNotes(phoneB).length,
         pendingCount: phoneB.select(selectPendingCount),
     }).toEqual({ launchCount: 50_000, matchCount: 5_000, pendingCount: 0 })
-}, 300_000)
+})
