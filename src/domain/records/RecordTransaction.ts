@@ -38,8 +38,9 @@ export class RecordTransaction {
         const createdAt = formatTimestamp(this.currentTime + this.createdCount++)
         const metadata: RecordMetadata = { id, createdAt, updatedAt: createdAt, deletedAt: null }
         const record = { ...fields, ...metadata } as RecordByType[Type]
-        return this.findLatestVersion(type, record)
-            ? this.update(type, record, fields)
+        const latest = this.findLatestVersion(type, record)
+        return latest
+            ? this.update(type, { ...record, createdAt: latest.createdAt }, fields)
             : this.stage(type, record)
     }
 

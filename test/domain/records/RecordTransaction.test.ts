@@ -52,6 +52,13 @@ it('restores a deleted record when it is edited', () => {
     expect(transaction.update('matches', match).deletedAt).toBeNull()
 })
 
+it('keeps the creation time of a deleted record that is created again', () => {
+    const match = matchFactory.build()
+    const transaction = beginTransaction([{ ...match, deletedAt: match.updatedAt }])
+
+    expect(transaction.create('matches', { notes: '' }, match.id).createdAt).toBe(match.createdAt)
+})
+
 it('creates one record when the same id is created twice', () => {
     const match = matchFactory.build()
     const transaction = beginTransaction()
