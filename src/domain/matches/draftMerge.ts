@@ -17,13 +17,15 @@ const SCORING_GROUPS: readonly FieldGroup[] = [
     ['myComboId', 'isComboDeleted'],
     ['opponentComboText'],
     ['myPoints', 'theirPoints', 'chosenResult'],
+    ['targetPoints'],
+    ['nextBattleCombos'],
 ]
 
 /** Battles determine the score and both combos. */
-const BATTLE_GROUP: FieldGroup = [...SCORING_GROUPS.flat(), 'targetPoints', 'battles']
+const BATTLE_GROUP: FieldGroup = [...SCORING_GROUPS.flat(), 'battles']
 
 interface DraftVersions {
-    /** The match when the editor opened. */
+    /** The version that the player started to edit. */
     initial: MatchDraft
     edited: MatchDraft
     /** The match now, which a sync may have changed since `initial`. */

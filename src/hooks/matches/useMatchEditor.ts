@@ -8,12 +8,15 @@ import { Keyboard } from 'react-native'
 
 import { RESULT_LABELS } from '@ripline/components/atoms/ResultBadge'
 import { showSuccessToast } from '@ripline/components/molecules/toast'
+import { mergeDraftChanges } from '@ripline/domain/matches/draftMerge'
 import {
+    convertMatchToDraft,
     createMatchDraft,
     type MatchDraft,
     validateMatchDraft,
 } from '@ripline/domain/matches/matchDraft'
 import { formatScore } from '@ripline/domain/matches/matchLabels'
+import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { useDiscardPrompt } from '@ripline/hooks/useDiscardPrompt'
 import { useSave } from '@ripline/hooks/useSave'
 import { useSingleSubmit } from '@ripline/hooks/useSingleSubmit'
@@ -23,6 +26,7 @@ import {
     saveNewMatch,
     storeUnfinishedMatch,
 } from '@ripline/store/matches/matchThunks'
+import { selectRecordById } from '@ripline/store/userData/userDataSelectors'
 
 export interface MatchEditorOptions {
     /** `resume` continues the stored unfinished match, which is also a new match. */
@@ -43,10 +47,24 @@ export function useMatchEditor({ mode, initialDraft }: MatchEditorOptions) {
     const save = useSave()
     const isNew = mode !== 'edit'
     const form = useForm({ defaultValues: initialDraft, resolver: resolveMatchDraft })
-    const [unchangedDraft, setUnchangedDraft] = useState(mode === 'resume' ? null : initialDraft)
+    const [unchangedDraft, setUnchangedDraft] = useState(initialDraft)
     const draft = useWatch({ control: form.control, compute: (values: MatchDraft) => values })
-    const hasChanges = !isEqual(draft, unchangedDraft)
+    const isResumed = mode === 'resume' && draft.matchId === initialDraft.matchId
+    const hasChanges = isResumed || !isEqual(draft, unchangedDraft)
     const { discardDialogProps, allowRemoval } = useDiscardPrompt(hasChanges)
+
+    // A synced change updates the fields that the player has not touched.
+    const storedMatch = useAppSelector(state =>
+        isNew ? undefined : selectRecordById(state, 'matches', initialDraft.matchId),
+    )
+    useEffect(() => {
+        const stored = storedMatch && convertMatchToDraft(storedMatch)
+        if (stored && !isEqual(stored, unchangedDraft)) {
+            const edited = form.getValues()
+            form.setValues(mergeDraftChanges({ initial: unchangedDraft, edited, stored }))
+            setUnchangedDraft(stored)
+        }
+    }, [form, storedMatch, unchangedDraft])
 
     // A change that arrives during a save must not store the saved match as unfinished again.
     const savedMatchIdRef = useRef<string | null>(null)
@@ -76,7 +94,7 @@ export function useMatchEditor({ mode, initialDraft }: MatchEditorOptions) {
         form.handleSubmit(async validDraft => {
             savedMatchIdRef.current = validDraft.matchId
             const outcome = await save(
-                isNew ? saveNewMatch(validDraft) : saveEditedMatch(initialDraft, validDraft),
+                isNew ? saveNewMatch(validDraft) : saveEditedMatch(unchangedDraft, validDraft),
             )
             if (!outcome.isSaved) {
                 savedMatchIdRef.current = null

@@ -13,7 +13,7 @@ import { prepareNewMatch, storeUnfinishedMatch } from '@ripline/store/matches/ma
 import { selectRecordById } from '@ripline/store/userData/userDataSelectors'
 import type { RootScreenProps } from '@ripline/types/navigation'
 
-/** Decides once which match the editor holds, so that a later sync cannot replace typed values. */
+/** Decides once which match the editor holds, so that a later sync or save cannot close it. */
 export default function MatchEditorScreen({ route }: RootScreenProps<'MatchEditor'>) {
     const { matchId, opponentId, shouldResume } = route.params ?? {}
     const dispatch = useAppDispatch()

@@ -240,6 +240,23 @@ describe('a saved match', () => {
         expect(phone.select(selectMatches)).toMatchObject([{ notes: 'Typed here', theirPoints: 3 }])
     })
 
+    it('shows a score that changes underneath', async () => {
+        const phone = await openSavedMatch()
+
+        await act(() => editMatch(phone, match, { theirPoints: 3 }))
+
+        expect(getRadio('Their score: 3 points')).toBeChecked()
+    })
+
+    it('closes without a question after a change underneath', async () => {
+        const phone = await openSavedMatch()
+        await act(() => editMatch(phone, match, { theirPoints: 3 }))
+
+        await press('Close')
+
+        expect(screen.getByRole('heading', { name: 'Matches' })).toBeOnTheScreen()
+    })
+
     it('is not written when nothing was edited', async () => {
         const phone = await openSavedMatch()
 

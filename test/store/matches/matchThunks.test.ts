@@ -12,7 +12,7 @@ import {
 import { selectOpponents } from '@ripline/store/opponents/opponentSelectors'
 
 import { comboFactory, matchFactory } from '../../factories/records'
-import { listMatchNotes } from '../../support/matchEdits'
+import { editMatch, listMatchNotes } from '../../support/matchEdits'
 import { createSecondPhone, createSignedInPhone } from '../../support/phones'
 
 jest.useFakeTimers()
@@ -145,6 +145,27 @@ describe('saveEditedMatch', () => {
 
         expect(listMatchNotes(phone)).toEqual(['third', 'second', 'edited'])
         expect(listMatchNotes(secondPhone)).toEqual(['third', 'second', 'edited'])
+    })
+
+    it('keeps a field that changed after the edit began', async () => {
+        const match = await phone.dispatch(saveNewMatch(buildDraft()))
+        await editMatch(phone, match, { eventName: 'Winter Open' })
+
+        await saveEdit(match, { notes: 'typed' })
+
+        expect(phone.select(selectMatches)).toMatchObject([
+            { eventName: 'Winter Open', notes: 'typed' },
+        ])
+    })
+
+    it('queues a rejected match again without a change', async () => {
+        const match = await phone.dispatch(saveNewMatch(buildDraft()))
+        phone.apiClient.findRejection = () => ({ field: 'notes', message: 'is invalid' })
+        await phone.sync()
+
+        await saveEdit(match)
+
+        expect(phone.select(selectMatches)[0]).not.toHaveProperty('rejection')
     })
 
     it('leaves the unfinished match in place', async () => {
