@@ -23,6 +23,11 @@ export async function press(name: string | RegExp, role = 'button') {
     await advanceTime()
 }
 
+export async function typeText(label: string, text: string) {
+    fireEvent.changeText(screen.getByLabelText(label), text)
+    await advanceTime()
+}
+
 export async function openFromMenu(name: string) {
     await press('Open menu')
     // Animated props do not update under Jest, so the drawer always counts as hidden.

@@ -8,7 +8,7 @@ import type { PrimaryRecord } from './matchups'
 
 type Outcome = Pick<Match, 'myComboId' | 'result'>
 
-export interface BestCombo<Item> extends PrimaryRecord {
+interface BestCombo<Item> extends PrimaryRecord {
     combo: Item
 }
 

@@ -31,7 +31,7 @@ export interface MatchDraft {
     notes: string
 }
 
-export type MatchDraftErrors = Partial<Record<keyof MatchDraft, string>>
+type MatchDraftErrors = Partial<Record<keyof MatchDraft, string>>
 
 /** What carries over from one match of a day to the next. */
 type MatchDefaults = Pick<Match, 'date'> &

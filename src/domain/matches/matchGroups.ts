@@ -6,7 +6,7 @@ import { getEventKey } from './matchFilters'
 import { countResults, type ResultCounts } from './resultCounts'
 
 /** Matches that share an event, named and dated by the newest of them. */
-export interface MatchGroup {
+interface MatchGroup {
     key: string
     date: string
     /** Empty for matches without an event. */

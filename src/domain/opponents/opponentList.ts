@@ -6,7 +6,7 @@ import { compareNames, createSearchMatcher, getSearchKey } from '@ripline/domain
 
 import type { OpponentSummary } from './opponentSummary'
 
-export type OpponentSortKey = 'lastPlayed' | 'mostPlayed' | 'toughest' | 'name'
+type OpponentSortKey = 'lastPlayed' | 'mostPlayed' | 'toughest' | 'name'
 
 type Comparator = (left: OpponentSummary, right: OpponentSummary) => number
 

@@ -14,7 +14,7 @@ import type { RootState } from '@ripline/store/types'
 
 const selectIdArgument = (_state: RootState, id: string) => id
 
-export const selectBladeRecognizer = createSelector(selectCatalogParts, createBladeRecognizer)
+const selectBladeRecognizer = createSelector(selectCatalogParts, createBladeRecognizer)
 
 export const selectComboAnalysis = createSelector(
     [selectMatches, selectIdArgument, selectBladeRecognizer],

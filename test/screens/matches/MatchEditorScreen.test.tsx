@@ -7,16 +7,8 @@ import { selectOpponents } from '@ripline/store/opponents/opponentSelectors'
 
 import { matchFactory } from '../../factories/records'
 import { editMatch } from '../../support/matchEdits'
-import { advanceTime, press } from '../../support/renderApp'
-import {
-    getRadio,
-    jordan,
-    openMatches,
-    openNewMatch,
-    phoenix,
-    pickScore,
-    typeText,
-} from './matchScreenSetup'
+import { advanceTime, press, typeText } from '../../support/renderApp'
+import { getRadio, jordan, openMatches, openNewMatch, phoenix, pickScore } from './matchScreenSetup'
 
 jest.useFakeTimers()
 

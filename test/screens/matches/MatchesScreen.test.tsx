@@ -1,8 +1,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import { matchFactory } from '../../factories/records'
-import { advanceTime, press } from '../../support/renderApp'
-import { jordan, openMatches, phoenix, rod, sam, typeText } from './matchScreenSetup'
+import { advanceTime, press, typeText } from '../../support/renderApp'
+import { jordan, openMatches, phoenix, rod, sam } from './matchScreenSetup'
 
 jest.useFakeTimers()
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native'
 
 import { selectMatches } from '@ripline/store/matches/matchSelectors'
 
-import { press } from '../../support/renderApp'
-import { openNewMatch, phoenix, rod, typeText } from './matchScreenSetup'
+import { press, typeText } from '../../support/renderApp'
+import { openNewMatch, phoenix, rod } from './matchScreenSetup'
 
 jest.useFakeTimers()
 

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 
 import { comboFactory, opponentFactory } from '../../factories/records'
 import { createSignedInPhone } from '../../support/phones'
-import { advanceTime, openFromMenu, press, renderApp } from '../../support/renderApp'
+import { openFromMenu, press, renderApp } from '../../support/renderApp'
 
 export const jordan = opponentFactory.build({ name: 'Jordan' })
 export const sam = opponentFactory.build({ name: 'Sam' })
@@ -27,11 +27,6 @@ export async function openNewMatch(matches = []) {
 export async function pickScore(myPoints, theirPoints) {
     await press(new RegExp(`^My score: ${myPoints}`), 'radio')
     await press(new RegExp(`^Their score: ${theirPoints}`), 'radio')
-}
-
-export async function typeText(label, text) {
-    fireEvent.changeText(screen.getByLabelText(label), text)
-    await advanceTime()
 }
 
 export const getRadio = name => screen.getByRole('radio', { name })

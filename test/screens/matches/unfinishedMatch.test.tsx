@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native'
 
 import { selectUnfinishedMatch } from '@ripline/store/matches/matchEditorSelectors'
 
-import { openFromMenu, press, renderApp } from '../../support/renderApp'
-import { getRadio, openNewMatch, pickScore, typeText } from './matchScreenSetup'
+import { openFromMenu, press, renderApp, typeText } from '../../support/renderApp'
+import { getRadio, openNewMatch, pickScore } from './matchScreenSetup'
 
 jest.useFakeTimers()
 

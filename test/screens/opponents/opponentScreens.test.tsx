@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, screen } from '@testing-library/react-native'
 
 import { selectMatches } from '@ripline/store/matches/matchSelectors'
 import {
@@ -10,7 +10,7 @@ import type { RecordSet } from '@ripline/types/api'
 import { buildMatches } from '../../factories/matchRecords'
 import { battleFactory, comboFactory, opponentFactory } from '../../factories/records'
 import { createSignedInPhone } from '../../support/phones'
-import { advanceTime, openFromMenu, press, renderApp } from '../../support/renderApp'
+import { openFromMenu, press, renderApp, typeText } from '../../support/renderApp'
 
 beforeEach(() => jest.useFakeTimers())
 
@@ -47,11 +47,6 @@ async function openJordan(records?: RecordSet) {
 async function chooseAction(name: string | RegExp) {
     await press('More actions')
     await press(name)
-}
-
-async function typeText(label: string, text: string) {
-    fireEvent.changeText(screen.getByLabelText(label), text)
-    await advanceTime()
 }
 
 describe('the list', () => {
