@@ -13,7 +13,7 @@ export default function ContradictionBanner() {
     return (
         <Banner
             tone="warning"
-            message={`${formatScore(draft)} would be a ${scoreResult}. Was it a forfeit?`}
+            message={`${formatScore(draft)} would be a ${scoreResult}. Forfeit?`}
             action={{
                 label: 'Follow score',
                 onPress: () => editDraft(() => ({ chosenResult: null })),
