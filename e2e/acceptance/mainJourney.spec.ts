@@ -6,7 +6,7 @@ import { addOpponent, getRadio, pickScore, saveMatch } from '../matchEntry'
 import { openFromMenu } from '../navigation'
 
 const PLAYER = { displayName: 'Mika', email: 'mika@example.com', password: 'let it rip' }
-const COMBO_NAME = 'Dran Sword Flat'
+const COMBO_NAME = 'Dran Sword F'
 
 async function addCataloguePart(page: Page, name: string) {
     await page.getByRole('searchbox', { name: 'Search by name or code' }).fill(name)
