@@ -6,17 +6,17 @@ import { getMatchComboLabel, getOpponentLabel } from '@ripline/domain/matches/ma
 import { PART_TYPE_LABELS } from '@ripline/domain/partTypes'
 import type { Battle, Launch, LaunchSession, Match, Opponent } from '@ripline/types/records'
 
-import type { CsvTable } from './csv'
+import type { CsvCell, CsvTable } from './csv'
 
 type CombosById = ReadonlyMap<string, AssembledCombo>
 
 const MS_PER_MINUTE = 60_000
 
 /** Formats an instant in the phone's time zone, as spreadsheets read it: "2027-01-09 18:20:05". */
-function formatLocalTimestamp(timestamp: string): string {
+function buildTimestampCell(timestamp: string): CsvCell {
     const instant = new Date(timestamp)
     const localTime = new Date(instant.getTime() - instant.getTimezoneOffset() * MS_PER_MINUTE)
-    return localTime.toISOString().slice(0, 19).replace('T', ' ')
+    return { date: localTime.toISOString().slice(0, 19).replace('T', ' ') }
 }
 
 /** Formats "Won: Xtreme finish, Phoenix Wing 1-60R vs Wizard Rod". */
@@ -75,7 +75,7 @@ export function buildMatchTable(
             'Notes',
         ],
         data: matches.map(match => [
-            match.date,
+            { date: match.date },
             match.eventName,
             getOpponentLabel(opponentsById, match.opponentId),
             getMatchComboLabel(combosById, match),
@@ -100,10 +100,10 @@ export function buildLaunchTable(
                 getComboLabel(combosById, session.comboId, session.isComboDeleted),
                 session.technique,
                 capitalize(session.source),
-                formatLocalTimestamp(session.startedAt),
+                buildTimestampCell(session.startedAt),
             ]
             return launches.map(launch => [
-                formatLocalTimestamp(launch.recordedAt),
+                buildTimestampCell(launch.recordedAt),
                 launch.rpm,
                 ...sessionCells,
             ])

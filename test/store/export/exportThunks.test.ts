@@ -31,7 +31,13 @@ it('exports a part with its quantity, weight and notes', async () => {
     })
 
     expect(await exportRows('collection', { ownedParts: [part] })).toMatchObject([
-        { Name: "'9-60", Type: 'Ratchet', Quantity: '2', 'Weight (g)': '6.2', Notes: "'=best" },
+        {
+            Name: '\u200b9-60',
+            Type: 'Ratchet',
+            Quantity: '2',
+            'Weight (g)': '6.2',
+            Notes: "'=best",
+        },
     ])
 })
 
