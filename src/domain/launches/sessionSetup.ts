@@ -1,4 +1,5 @@
-import { getCalendarDate } from '@ripline/domain/dates'
+import dayjs from 'dayjs'
+
 import { LIMITS } from '@ripline/domain/limits.generated'
 import { cleanSingleLineText, getLabelKey, validateTextLength } from '@ripline/domain/text'
 import type { LaunchSession } from '@ripline/types/records'
@@ -11,9 +12,22 @@ export function getSetupKey({ comboId, technique }: SessionSetup): string {
     return `${comboId}/${getLabelKey(technique)}`
 }
 
-/** Consecutive manual entries with equal keys form one session. */
-export function getManualSessionKey(setup: SessionSetup, recordedAt: Date): string {
-    return `${getCalendarDate(recordedAt)}/${getSetupKey(setup)}`
+/** Manual entries of one calendar day with the same setup form one session. */
+export function findManualSession(
+    sessions: readonly LaunchSession[],
+    setup: SessionSetup,
+    recordedAt: string,
+): LaunchSession | undefined {
+    const dayStart = dayjs(recordedAt).startOf('day').toISOString()
+    const dayEnd = dayjs(recordedAt).endOf('day').toISOString()
+    return sessions.find(
+        session =>
+            session.startedAt >= dayStart &&
+            session.startedAt <= dayEnd &&
+            session.source === 'manual' &&
+            !session.isComboDeleted &&
+            getSetupKey(session) === getSetupKey(setup),
+    )
 }
 
 export function validateTechnique(text: string): string | undefined {

@@ -42,7 +42,7 @@ export function buildTimeLabels(startTime: number, endTime: number): string[] {
     const spanMs = endTime - startTime
     const [start, middle, end] = [dayjs(startTime), dayjs(startTime + spanMs / 2), dayjs(endTime)]
     if (spanMs >= 2 * DAY_MS) {
-        return [start, middle, end].map(time => time.format('D MMM'))
+        return uniq([start, middle, end].map(time => time.format('D MMM')))
     }
     if (spanMs < 1000 || !start.isSame(end, 'day')) {
         return uniq([start, end].map(time => formatDayAndTime(time)))

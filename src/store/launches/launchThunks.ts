@@ -1,11 +1,13 @@
-import type { SessionSetup } from '@ripline/domain/launches/sessionSetup'
+import { v4 as createUuid } from 'uuid'
+
+import { findManualSession, type SessionSetup } from '@ripline/domain/launches/sessionSetup'
 import { cleanSingleLineText } from '@ripline/domain/text'
 import type { AppThunk } from '@ripline/store/types'
 import { selectRecordById } from '@ripline/store/userData/userDataSelectors'
 import { saveRecords } from '@ripline/store/userData/userDataThunks'
 import type { Launch, LaunchSession } from '@ripline/types/records'
 
-import { selectSessionLaunches } from './launchSelectors'
+import { selectSessionLaunches, selectSessions } from './launchSelectors'
 
 /** A launch, with the fields of its session in case it is that session's first. */
 export interface LaunchDraft
@@ -46,6 +48,16 @@ export const saveLaunch = (draft: LaunchDraft): AppThunk<Promise<Launch>> =>
         }
         return transaction.create('launches', { sessionId, rpm, recordedAt })
     })
+
+export const saveManualLaunch =
+    (setup: SessionSetup, rpm: number, recordedAt: string): AppThunk<Promise<Launch>> =>
+    (dispatch, getState) => {
+        const session = findManualSession(selectSessions(getState()), setup, recordedAt)
+        const sessionId = session?.id ?? createUuid()
+        return dispatch(
+            saveLaunch({ ...setup, sessionId, source: 'manual', sensorId: null, rpm, recordedAt }),
+        )
+    }
 
 /** Deleting the only launch of a session deletes the session. */
 export const deleteLaunch = (launch: Launch): AppThunk<Promise<DeletedLaunch>> =>

@@ -117,6 +117,28 @@ it('forms one session per technique with "Save and add another"', async () => {
     expect(listStoredSpeeds(phone)).toEqual([[9000], [8000, 8100]])
 })
 
+it('adds to the manual session of the same day and setup from an earlier visit', async () => {
+    await phone.storeRecords(buildSessionRecords([8000], { source: 'manual', technique: 'Flat' }))
+    await openManualEntry()
+    typeTechnique('flat')
+
+    await saveAndAddAnother('8100')
+
+    expect(listStoredSpeeds(phone)).toEqual([[8000, 8100]])
+})
+
+it.each([{ source: 'sensor' }, { source: 'manual', isComboDeleted: true }])(
+    'does not add to a session with %j',
+    async fields => {
+        await phone.storeRecords(buildSessionRecords([8000], fields))
+        await openManualEntry()
+
+        await saveAndAddAnother('8100')
+
+        expect(listStoredSpeeds(phone)).toEqual([[8100], [8000]])
+    },
+)
+
 it('forms another session for another day', async () => {
     await openManualEntry()
 
