@@ -39,6 +39,26 @@ test('search', async ({ account, phone, page, capture }) => {
     await capture('connection-failed')
 })
 
+test('interrupted search', async ({ account, phone, page, capture }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' })
+    await phone.launch(account)
+    await phone.sensor.hangNextConnection()
+    await openSensorScreen(page)
+    await page.getByRole('button', { name: FAKE_SENSOR_DEVICE.name }).click()
+    await expect(page.getByText('Connecting…')).toBeVisible()
+    await capture('connecting')
+
+    await page.getByRole('button', { name: 'Cancel' }).click()
+    await expect(page.getByText('Choose your sensor')).toBeVisible({ timeout: 20_000 })
+    await capture('scan-finished')
+
+    await page.getByRole('button', { name: 'Search again' }).click()
+    await expect(page.getByText(/s left/)).toBeVisible()
+    await phone.sensor.failScan()
+    await expect(page.getByText('Could not search')).toBeVisible()
+    await capture('scan-failed')
+})
+
 test('live', async ({ account, phone, page, capture }) => {
     await account.seedDemoSeason()
     await page.clock.install()

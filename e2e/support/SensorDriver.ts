@@ -17,6 +17,14 @@ export class SensorDriver {
         return this.page.evaluate(() => window.previewControls.sensor.dropLink())
     }
 
+    failScan(): Promise<void> {
+        return this.page.evaluate(() => window.previewControls.sensor.failScan())
+    }
+
+    hangNextConnection(): Promise<void> {
+        return this.page.evaluate(() => window.previewControls.sensor.hangNextConnection())
+    }
+
     setAvailability(availability: SensorAvailability): Promise<void> {
         return this.page.evaluate(
             value => window.previewControls.sensor.setAvailability(value),

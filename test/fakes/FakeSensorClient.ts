@@ -28,6 +28,7 @@ export class FakeSensorClient implements SensorClient {
     private nearbyDevices = [FAKE_SENSOR_DEVICE]
     private batteryPercent = 96
     private shouldFailConnections = false
+    private shouldHangNextConnection = false
     private permissionPrompt: Promise<void> | null = null
     /** The readings sent since the link dropped; null unless `reconnect` is possible. */
     private missedReadings: number[] | null = null
@@ -52,6 +53,10 @@ export class FakeSensorClient implements SensorClient {
     }
 
     async connect(deviceId: string) {
+        if (this.shouldHangNextConnection) {
+            this.shouldHangNextConnection = false
+            await new Promise(() => {})
+        }
         if (!this.nearbyDevices.some(device => device.id === deviceId)) {
             throw new Error(`deviceId ${deviceId} is not nearby`)
         }
@@ -110,6 +115,16 @@ export class FakeSensorClient implements SensorClient {
         this.shouldFailConnections = shouldFailConnections
     }
 
+    /** The next `connect` never settles. */
+    hangNextConnection() {
+        this.shouldHangNextConnection = true
+    }
+
+    failScan(reason: Parameters<SensorEvents['scanFailed']>[0] = 'failed') {
+        this.isScanning = false
+        this.emitter.emit('scanFailed', reason)
+    }
+
     /** Keeps `requestAccess` pending until the returned function is called. */
     holdPermissionPrompt(): () => void {
         let closePrompt = () => {}
@@ -152,8 +167,7 @@ export class FakeSensorClient implements SensorClient {
         if (this.availability === 'ready') {
             this.nearbyDevices.forEach(device => this.emitter.emit('deviceFound', device))
         } else {
-            this.isScanning = false
-            this.emitter.emit('scanFailed', this.availability)
+            this.failScan(this.availability)
         }
     }
 }

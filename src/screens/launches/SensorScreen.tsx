@@ -7,6 +7,7 @@ import LiveSession from '@ripline/components/organisms/launches/LiveSession'
 import SensorSearch from '@ripline/components/organisms/launches/SensorSearch'
 import { useSensorController } from '@ripline/hooks/launches/useSensorController'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
+import { useSingleSubmit } from '@ripline/hooks/useSingleSubmit'
 import { isSessionLive } from '@ripline/services/sensor/sensorState'
 import { selectCurrentRecording } from '@ripline/store/launches/liveSessionSlice'
 import type { RootScreenProps } from '@ripline/types/navigation'
@@ -14,6 +15,8 @@ import type { RootScreenProps } from '@ripline/types/navigation'
 export default function SensorScreen({ navigation, route }: RootScreenProps<'Sensor'>) {
     const { controller, state, batteryPercent } = useSensorController(route.params?.comboId)
     const recording = useAppSelector(selectCurrentRecording)
+    // The footers of the phases share a position, so a double tap would also press the next one.
+    const runFooterAction = useSingleSubmit((action: () => void) => action())
 
     // Android's back button and the iOS swipe act as "End session".
     usePreventRemove(isSessionLive(state), () => controller.endSession())
@@ -24,7 +27,7 @@ export default function SensorScreen({ navigation, route }: RootScreenProps<'Sen
                 state={state}
                 recording={recording}
                 batteryPercent={batteryPercent}
-                onEnd={() => controller.endSession()}
+                onEnd={() => runFooterAction(() => controller.endSession())}
             />
         )
     }
@@ -32,8 +35,8 @@ export default function SensorScreen({ navigation, route }: RootScreenProps<'Sen
         return (
             <EndedSession
                 reason={state.reason}
-                onConnectAgain={() => controller.startSearch()}
-                onDone={() => navigation.goBack()}
+                onConnectAgain={() => runFooterAction(() => controller.startSearch())}
+                onDone={() => runFooterAction(() => navigation.goBack())}
             />
         )
     }
@@ -45,7 +48,9 @@ export default function SensorScreen({ navigation, route }: RootScreenProps<'Sen
                 <Button
                     variant="secondary"
                     label="Manual entry"
-                    onPress={() => navigation.replace('ManualEntry', route.params)}
+                    onPress={() =>
+                        runFooterAction(() => navigation.replace('ManualEntry', route.params))
+                    }
                 />
             }
         >

@@ -8,7 +8,7 @@ import type { LaunchDraft } from './launchThunks'
 /** A part of a connection with one setup. Its first launch creates the session `sessionId`. */
 export interface Recording extends SessionSetup {
     sessionId: string
-    /** The all-time best when the recording began, or 0 without one. */
+    /** The all-time best before its first launch, or 0 without one. */
     previousBestRpm: number
 }
 
@@ -39,8 +39,14 @@ export const liveSessionSlice = createSlice({
             state.recordings = []
             state.ignoredReadingCount = 0
         },
-        recordingStarted(state, action: PayloadAction<Recording>) {
-            state.recordings.push(action.payload)
+        recordingStarted(state, action: PayloadAction<Omit<Recording, 'previousBestRpm'>>) {
+            state.recordings.push({ ...action.payload, previousBestRpm: 0 })
+        },
+        previousBestRead(state, action: PayloadAction<number>) {
+            const recording = state.recordings.at(-1)
+            if (recording) {
+                recording.previousBestRpm = action.payload
+            }
         },
         readingAccepted(state, action: PayloadAction<number>) {
             state.lastReadingTime = action.payload
@@ -68,6 +74,7 @@ export const liveSessionSlice = createSlice({
 export const {
     sensorConnected,
     recordingStarted,
+    previousBestRead,
     readingAccepted,
     readingIgnored,
     launchSaveFailed,

@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid'
 import { isValidRpm } from '@ripline/domain/launches/rpm'
 import { getSetupKey, type SessionSetup } from '@ripline/domain/launches/sessionSetup'
 import type { AppThunk } from '@ripline/store/types'
+import { selectRecordById } from '@ripline/store/userData/userDataSelectors'
 import { saveUserValues } from '@ripline/store/userData/userDataThunks'
 import type { SensorDevice } from '@ripline/types/sensor'
 
@@ -10,6 +11,7 @@ import { selectLastUsedComboId, selectLaunchTotals } from './launchSelectors'
 import { type LaunchDraft, saveLaunch } from './launchThunks'
 import {
     launchSaveFailed,
+    previousBestRead,
     readingAccepted,
     readingIgnored,
     recordingStarted,
@@ -20,13 +22,8 @@ import {
     unsavedLaunchesDequeued,
 } from './liveSessionSlice'
 
-/** The only step that reads the whole account, so a reading's cost does not depend on its size. */
-const startRecording =
-    ({ comboId, technique }: SessionSetup): AppThunk =>
-    (dispatch, getState) => {
-        const previousBestRpm = selectLaunchTotals(getState()).bestRpm
-        dispatch(recordingStarted({ sessionId: createUuid(), comboId, technique, previousBestRpm }))
-    }
+const startRecording = ({ comboId, technique }: SessionSetup) =>
+    recordingStarted({ sessionId: createUuid(), comboId, technique })
 
 /** Prepares for readings and remembers the sensor. The combo defaults to the last one used. */
 export const startLiveSession =
@@ -85,6 +82,10 @@ export const recordReading =
         const time = Math.max(getCurrentTime(), lastReadingTime + 1)
         dispatch(readingAccepted(time))
         const { sessionId, comboId, technique } = recording
+        // Only a session's first launch reads the whole account, so later ones cost the same in any.
+        if (!selectRecordById(getState(), 'sessions', sessionId)) {
+            dispatch(previousBestRead(selectLaunchTotals(getState()).bestRpm))
+        }
         const recordedAt = new Date(time).toISOString()
         await dispatch(
             saveOrQueueLaunch({

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { BackHandler } from 'react-native'
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@ripline/hooks/useSingleSubmit'
 import { signOut } from '@ripline/store/account/accountThunks'
 import { selectSessions, selectSessionSummaries } from '@ripline/store/launches/launchSelectors'
 import { saveUserValues } from '@ripline/store/userData/userDataThunks'
@@ -39,6 +40,11 @@ async function startSession() {
 async function sendReadings(...rpmValues: number[]) {
     act(() => rpmValues.forEach(rpm => phone.sensorClient.sendReading(rpm)))
     await advanceTime()
+}
+
+async function endSession() {
+    await press('End session')
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS)
 }
 
 describe('search', () => {
@@ -113,6 +119,23 @@ describe('search', () => {
         expect(screen.getByLabelText('Sensor battery: 96%')).toBeOnTheScreen()
     })
 
+    it('searches again when the player cancels a connection', async () => {
+        phone.sensorClient.hangNextConnection()
+        await startSession()
+
+        await press('Cancel')
+
+        expect(screen.getByRole('heading', { name: 'Searching…' })).toBeOnTheScreen()
+    })
+
+    it('explains a scan that fails', async () => {
+        await startSearch()
+
+        act(() => phone.sensorClient.failScan())
+
+        expect(screen.getByRole('heading', { name: 'Could not search' })).toBeOnTheScreen()
+    })
+
     it('stops the scan when the player leaves for manual entry', async () => {
         await startSearch()
 
@@ -181,6 +204,15 @@ describe('live session', () => {
         expect(phone.select(selectSessions)[0]?.comboId).toBe(combo.id)
     })
 
+    it('counts launches that sync in after the connection towards the all-time best', async () => {
+        await startSession()
+        await act(() => phone.storeRecords(buildSessionRecords([9000])))
+
+        await sendReadings(8000, 8500)
+
+        expect(listLaunchRowLabels()).toEqual(['Launch 2: 8,500 RPM', 'Launch 1: 8,000 RPM'])
+    })
+
     it('keeps the all-time best when the technique changes', async () => {
         await startSession()
         await sendReadings(9000)
@@ -237,6 +269,37 @@ describe('end of a session', () => {
         expect(screen.getByLabelText('Mean · 5 launches: 2,060 RPM')).toBeOnTheScreen()
     })
 
+    it('returns to the Launch Log on "Done"', async () => {
+        await startSession()
+        await endSession()
+
+        await press('Done')
+
+        expect(screen.getByRole('heading', { name: 'Launch Log' })).toBeOnTheScreen()
+    })
+
+    it.each(['Done', 'Connect again'])(
+        'keeps the summary when a double tap on "End session" reaches "%s"',
+        async label => {
+            await startSession()
+
+            await press('End session')
+            await press(label)
+
+            expect(screen.getByRole('heading', { name: 'Session ended' })).toBeOnTheScreen()
+        },
+    )
+
+    it('keeps searching when a double tap on "Connect again" reaches "Manual entry"', async () => {
+        await startSession()
+        await endSession()
+
+        await press('Connect again')
+        await press('Manual entry')
+
+        expect(phone.sensorClient.isScanning).toBe(true)
+    })
+
     it('lists the launches and the reason after the link is lost', async () => {
         await startSession()
         await sendReadings(8000)
@@ -252,7 +315,7 @@ describe('end of a session', () => {
     it('starts an empty session on "Connect again"', async () => {
         await startSession()
         await sendReadings(8000)
-        await press('End session')
+        await endSession()
 
         await press('Connect again')
         await press(/BEYBLADE_TOOL01/)
@@ -264,7 +327,7 @@ describe('end of a session', () => {
     it('keeps the technique on "Connect again"', async () => {
         await startSession()
         await changeTechnique('Flat')
-        await press('End session')
+        await endSession()
 
         await press('Connect again')
         await press(/BEYBLADE_TOOL01/)
