@@ -70,6 +70,14 @@ test('first launches', async ({ account, phone, page, capture }) => {
     await capture('session-rejected')
 })
 
+test('failed first pull', async ({ account, phone, page, capture }) => {
+    await phone.injectRequestFault('GET /sync', 'serverError')
+    await phone.launch(account)
+    await openFromMenu(page, 'Launch Log')
+    await expect(page.getByText('may not be on this phone yet')).toBeVisible()
+    await capture('log-error')
+})
+
 test('few launches', async ({ account, phone, page, capture }) => {
     const combos = [
         comboFactory.build({ name: 'Phoenix Wing 9-60 Gear Flat tournament 2' }),

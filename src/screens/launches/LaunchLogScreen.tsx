@@ -13,6 +13,7 @@ import MeanChangeBadge from '@ripline/components/organisms/launches/MeanChangeBa
 import TrendCard from '@ripline/components/organisms/launches/TrendCard'
 import UnsavedLaunchesBanner from '@ripline/components/organisms/launches/UnsavedLaunchesBanner'
 import OfflineBanner from '@ripline/components/organisms/OfflineBanner'
+import FirstSyncError from '@ripline/components/organisms/profile/FirstSyncError'
 import { getCalendarDate } from '@ripline/domain/dates'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { usePullToRefresh } from '@ripline/hooks/usePullToRefresh'
@@ -20,7 +21,10 @@ import {
     selectLaunchReport,
     selectSessionSummariesOfCombo,
 } from '@ripline/store/launches/launchSelectors'
-import { selectIsFirstSyncRunning } from '@ripline/store/sync/syncSelectors'
+import {
+    selectIsFirstSyncBlocked,
+    selectIsFirstSyncRunning,
+} from '@ripline/store/sync/syncSelectors'
 import { selectRecordById } from '@ripline/store/userData/userDataSelectors'
 import type { HomeScreenProps } from '@ripline/types/navigation'
 
@@ -35,6 +39,7 @@ export default function LaunchLogScreen({ navigation, route }: HomeScreenProps<'
         selectLaunchReport(state, comboId, dayCount, getCalendarDate(Date.now())),
     )
     const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning)
+    const isFirstSyncBlocked = useAppSelector(selectIsFirstSyncBlocked)
     const refreshProps = usePullToRefresh()
     const changeCombo = (id: string | null) => navigation.setParams({ comboId: id ?? undefined })
 
@@ -86,7 +91,8 @@ export default function LaunchLogScreen({ navigation, route }: HomeScreenProps<'
         )
         return (
             <ScrollScreen {...screenProps} {...refreshProps}>
-                {isFirstSyncRunning ? <SkeletonRows /> : emptyState}
+                {isFirstSyncBlocked && <FirstSyncError compact />}
+                {isFirstSyncRunning ? <SkeletonRows label="Loading launches" /> : emptyState}
             </ScrollScreen>
         )
     }

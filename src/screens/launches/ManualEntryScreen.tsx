@@ -143,7 +143,7 @@ export default function ManualEntryScreen({ navigation, route }: RootScreenProps
     )
 }
 
-// Unlike in a `ButtonRow`, the widths follow the labels, which keeps the longer one on one line.
+// Unlike in a `ButtonRow`, the widths follow the labels, so the longer one wraps only on a narrow screen.
 const styles = StyleSheet.create({
     buttons: { flexDirection: 'row', gap: spacing.md },
     button: { flexGrow: 1, flexShrink: 1 },

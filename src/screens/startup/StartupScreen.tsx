@@ -23,7 +23,7 @@ export default function StartupScreen({ failure, onRetry }: StartupScreenProps) 
             {failure === 'storageUnreadable' && (
                 <ErrorState
                     title="Could not open your data"
-                    message="Ripline could not read this phone's storage. Nothing has been changed. If the phone is full, free some space first."
+                    message="Ripline could not read this phone’s storage. Nothing has been changed. If the phone is full, free some space first."
                     onRetry={onRetry}
                 />
             )}

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 import dayjs from 'dayjs'
 
 import { selectSessions } from '@ripline/store/launches/launchSelectors'
+import { saveUserValues } from '@ripline/store/userData/userDataThunks'
 
 import { buildSessionRecords } from '../../factories/launchSessions'
 import { comboFactory } from '../../factories/records'
@@ -74,6 +75,15 @@ describe('Launch Log', () => {
 
         expect(screen.getByText('No launches in the last 30 days')).toBeOnTheScreen()
         expect(screen.getByText('Deleted combo · 2 launches')).toBeOnTheScreen()
+    })
+
+    it('says that launches may be missing when the first pull fails', async () => {
+        await phone.dispatch(saveUserValues({ lastSyncedAt: null }))
+        phone.apiClient.failure = 'serverError'
+
+        await openLaunchLog(phone)
+
+        expect(screen.getByText(/records may not be on this phone yet/)).toBeOnTheScreen()
     })
 
     it('reads out the point nearest to a touch', async () => {

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native'
+
 import type { IconName } from '@ripline/components/atoms/Icon'
 import EmptyState from '@ripline/components/molecules/EmptyState'
 import { useDependencies } from '@ripline/hooks/useDependencies'
@@ -8,13 +10,16 @@ interface SensorUnavailableStateProps {
     onRetry: () => void
 }
 
+// Android's settings list no permission named Bluetooth.
+const PERMISSION_NAME_HINT =
+    Platform.OS === 'android' ? ' Allow Nearby devices, or Location before Android 12.' : ''
+
 const EXPLANATIONS: Record<ScanFailureReason, { icon: IconName; title: string; message: string }> =
     {
         permissionDenied: {
             icon: 'shield-lock-outline',
             title: 'Allow Bluetooth access',
-            message:
-                'Ripline needs Bluetooth permission to read your sensor. It never uses Bluetooth in the background.',
+            message: `Ripline needs Bluetooth permission to read your sensor. It never uses Bluetooth in the background.${PERMISSION_NAME_HINT}`,
         },
         bluetoothOff: {
             icon: 'bluetooth-off',

@@ -19,7 +19,7 @@ export const PRIVACY_TOPICS: Topic[] = [
     {
         heading: 'Bluetooth',
         paragraphs: [
-            'Ripline uses Bluetooth only while it is on screen, to read your launcher sensor. Readings go to no third party.',
+            'Ripline uses Bluetooth only while it is on screen, to read your launcher sensor. Readings are stored with the sensor’s id and go to no third party.',
         ],
     },
     {
