@@ -17,6 +17,7 @@ export interface ConfirmDialogProps {
     confirmLabel: string
     cancelLabel?: string
     destructive?: boolean
+    confirmDisabled?: boolean
     /** Shows progress on the confirm button and blocks the other choices. */
     loading?: boolean
     /** A third choice, between confirm and cancel. */
@@ -37,6 +38,7 @@ export default function ConfirmDialog({
     confirmLabel,
     cancelLabel = 'Cancel',
     destructive = false,
+    confirmDisabled = false,
     loading = false,
     alternative,
     onConfirm,
@@ -65,6 +67,7 @@ export default function ConfirmDialog({
                         <Button
                             variant={destructive ? 'danger' : 'primary'}
                             label={confirmLabel}
+                            disabled={confirmDisabled}
                             loading={loading}
                             onPress={onConfirm}
                         />

@@ -213,6 +213,15 @@ describe('live session', () => {
         expect(listLaunchRowLabels()).toEqual(['Launch 2: 8,500 RPM', 'Launch 1: 8,000 RPM'])
     })
 
+    it('continues when a double tap on the technique sheet reaches "End session"', async () => {
+        await startSession()
+
+        await changeTechnique('Flat')
+        await press('End session')
+
+        expect(phone.sensorClient.isConnected).toBe(true)
+    })
+
     it('keeps the all-time best when the technique changes', async () => {
         await startSession()
         await sendReadings(9000)
@@ -327,6 +336,7 @@ describe('end of a session', () => {
     it('keeps the technique on "Connect again"', async () => {
         await startSession()
         await changeTechnique('Flat')
+        await advanceTime(DOUBLE_TAP_INTERVAL_MS)
         await endSession()
 
         await press('Connect again')

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
+import { DOUBLE_TAP_INTERVAL_MS } from '@ripline/hooks/useSingleSubmit'
 import { selectThemePreference } from '@ripline/store/settings/settingsSlice'
 import { selectUserValues } from '@ripline/store/userData/userDataSelectors'
 import { saveUserValues } from '@ripline/store/userData/userDataThunks'
@@ -164,10 +165,20 @@ describe('account deletion', () => {
         expect(phone.apiClient.requestedRoutes).not.toContain('deleteAccount')
     })
 
+    it('sends no request when a double tap on the row reaches the confirmation', async () => {
+        const phone = await renderSettings()
+
+        await press('Delete account')
+        await press('Delete permanently')
+
+        expect(phone.apiClient.requestedRoutes).not.toContain('deleteAccount')
+    })
+
     it('shows a failed request in the dialog', async () => {
         const phone = await renderSettings()
         phone.apiClient.failNextRequest('deleteAccount', 'timeout')
         await press('Delete account')
+        await advanceTime(DOUBLE_TAP_INTERVAL_MS)
 
         await press('Delete permanently')
 

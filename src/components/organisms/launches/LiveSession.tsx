@@ -2,6 +2,7 @@ import Button from '@ripline/components/atoms/Button'
 import Banner from '@ripline/components/molecules/Banner'
 import Screen from '@ripline/components/molecules/Screen'
 import { useAppDispatch, useAppSelector } from '@ripline/hooks/storeHooks'
+import { useDoubleTapGuard } from '@ripline/hooks/useDoubleTapGuard'
 import { RECONNECT_ATTEMPT_COUNT, type SensorStateIn } from '@ripline/services/sensor/sensorState'
 import { selectSessionLaunches } from '@ripline/store/launches/launchSelectors'
 import type { Recording } from '@ripline/store/launches/liveSessionSlice'
@@ -21,6 +22,8 @@ interface LiveSessionProps {
 
 export default function LiveSession({ state, recording, batteryPercent, onEnd }: LiveSessionProps) {
     const dispatch = useAppDispatch()
+    // "End session" lies under the button that closes the technique sheet.
+    const doubleTapGuard = useDoubleTapGuard()
     const hasLaunches = useAppSelector(
         rootState => selectSessionLaunches(rootState, recording.sessionId).length > 0,
     )
@@ -51,11 +54,19 @@ export default function LiveSession({ state, recording, batteryPercent, onEnd }:
                     note={hasLaunches ? 'A change starts a new session.' : undefined}
                     onChange={changes => {
                         dispatch(changeLiveSetup(changes))
+                        doubleTapGuard.activate()
                         return true
                     }}
                 />
             }
-            footer={<Button label="End session" icon="stop" onPress={onEnd} />}
+            footer={
+                <Button
+                    label="End session"
+                    icon="stop"
+                    disabled={doubleTapGuard.isActive}
+                    onPress={onEnd}
+                />
+            }
         >
             <LiveLaunches recording={recording} />
         </Screen>
