@@ -26,7 +26,7 @@ test.describe('with a collection', () => {
         await expect(page.getByText('1,301 parts')).toBeVisible()
     })
 
-    test('list and search', async ({ page, capture }) => {
+    test('list and search', async ({ phone, page, capture }) => {
         await capture('list')
         await searchParts(page, 'pegasis')
         await expect(page.getByText('Pegasis', { exact: true }).first()).toBeVisible()
@@ -34,6 +34,9 @@ test.describe('with a collection', () => {
         await searchParts(page, 'no such part')
         await expect(page.getByText('Nothing found')).toBeVisible()
         await capture('no-results')
+        await searchParts(page, 'BX-23')
+        await phone.setOffline(true)
+        await capture('product-code-offline')
     })
 
     test('filters and sort', async ({ page, capture }) => {
@@ -96,8 +99,7 @@ test('photo', async ({ account, server, phone, page, capture }) => {
     await phone.launch(account)
     await openFromMenu(page, 'Catalogue')
     await expect(page.locator('img[src$=".jpeg"]')).toBeAttached()
-    await phone.setOffline(true)
-    await capture('photo-offline')
+    await capture('photo')
     await clickButton(page, /^AFC Brave,/)
     await capture('photo-detail')
 })

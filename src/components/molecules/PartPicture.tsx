@@ -46,6 +46,7 @@ export default function PartPicture({ part, size = 52, tile = true }: PartPictur
                         source={{ uri: imageUrl }}
                         width={contentSize}
                         height={contentSize}
+                        style={styles.photo}
                         onSize={noop}
                         onLoad={() => setLoadedUrl(imageUrl)}
                         onError={() => setLoadedUrl(null)}
@@ -58,5 +59,6 @@ export default function PartPicture({ part, size = 52, tile = true }: PartPictur
 
 const useStyles = createStylesHook(({ colors }) => ({
     centered: { alignItems: 'center', justifyContent: 'center' },
+    photo: { borderRadius: radii.tile / 2 },
     tile: { borderRadius: radii.tile, backgroundColor: colors.surfaceRaised },
 }))
