@@ -1,7 +1,7 @@
-import { listUnsyncedRecords } from '@ripline/domain/records/recordTables'
 import { clearUserData, loadUserData } from '@ripline/services/local/userDataStorage'
 import { SignedInAccount } from '@ripline/services/sync/SignedInAccount'
 import { refreshCatalogueIfStale } from '@ripline/store/catalogue/catalogueThunks'
+import { selectUnsyncedChangeCount } from '@ripline/store/sync/syncSelectors'
 import { onlineChanged, syncActivityChanged } from '@ripline/store/sync/syncSlice'
 import type { AppThunk } from '@ripline/store/types'
 import { userDataChanged } from '@ripline/store/userData/userDataReducer'
@@ -66,14 +66,14 @@ export const openAccount =
  * sign-out while the server lacks some of it, so that the next sign-in can upload it.
  */
 export const closeAccount = (account: SignedInAccount, reason: SignOutReason) =>
-    withAccountLock(async (dispatch, _, context) => {
+    withAccountLock(async (dispatch, getState, context) => {
         if (context.account !== account) {
             return
         }
         const { tokenStore, keyValueStore } = context.dependencies
         try {
             await dispatch(releaseAccount())
-            const isFullyUploaded = listUnsyncedRecords(account.database.data.tables).length === 0
+            const isFullyUploaded = selectUnsyncedChangeCount(getState()) === 0
             if (reason === 'accountDeleted' || (reason === 'requested' && isFullyUploaded)) {
                 await clearUserData(keyValueStore, account.userId)
             }

@@ -24,6 +24,10 @@ export const selectRejectedCount = (state: RootState) => countRejectedRecords(se
 export const selectPendingCount = (state: RootState) =>
     countUnsyncedRecords(selectTables(state)) - selectRejectedCount(state)
 
+/** Counts what only this phone holds: pending and rejected records, and an unfinished match. */
+export const selectUnsyncedChangeCount = (state: RootState) =>
+    countUnsyncedRecords(selectTables(state)) + (selectUserValues(state).unfinishedMatch ? 1 : 0)
+
 /** True while this phone's first pull runs. A list without rows then shows a skeleton. */
 export const selectIsFirstSyncRunning = (state: RootState) =>
     selectLastSyncedAt(state) === null && selectSyncActivity(state) === 'running'

@@ -1,5 +1,8 @@
+import { createMatchDraft } from '@ripline/domain/matches/matchDraft'
 import { selectAccount } from '@ripline/store/account/accountSlice'
 import { deleteAccount, signIn, signOut, signUp } from '@ripline/store/account/accountThunks'
+import { selectUnfinishedMatch } from '@ripline/store/matches/matchEditorSelectors'
+import { storeUnfinishedMatch } from '@ripline/store/matches/matchThunks'
 import { selectPendingCount } from '@ripline/store/sync/syncSelectors'
 import { selectProfile } from '@ripline/store/userData/userDataSelectors'
 
@@ -146,6 +149,17 @@ describe('sign-out', () => {
         await phone.dispatch(signIn(TEST_ACCOUNT))
 
         expect(listMatchNotes(phone)).toEqual(['pending'])
+    })
+
+    it('keeps an unfinished match for the next sign-in', async () => {
+        const phone = await createSignedInPhone()
+        const draft = createMatchDraft({ date: '2027-01-09' })
+        await phone.dispatch(storeUnfinishedMatch(draft))
+        await phone.dispatch(signOut())
+
+        await phone.dispatch(signIn(TEST_ACCOUNT))
+
+        expect(phone.select(selectUnfinishedMatch)).toEqual(draft)
     })
 
     it('shows the next user nothing of a pull that was in flight', async () => {

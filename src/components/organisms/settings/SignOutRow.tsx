@@ -7,15 +7,13 @@ import { useAppDispatch, useAppSelector } from '@ripline/hooks/storeHooks'
 import { useDisclosure } from '@ripline/hooks/useDisclosure'
 import { useSingleSubmit } from '@ripline/hooks/useSingleSubmit'
 import { signOut } from '@ripline/store/account/accountThunks'
-import { selectPendingCount, selectRejectedCount } from '@ripline/store/sync/syncSelectors'
+import { selectUnsyncedChangeCount } from '@ripline/store/sync/syncSelectors'
 
 export default function SignOutRow() {
     const dispatch = useAppDispatch()
     const dialog = useDisclosure()
-    const unsyncedCount = useAppSelector(
-        state => selectPendingCount(state) + selectRejectedCount(state),
-    )
-    const hasUnsyncedRecords = unsyncedCount > 0
+    const unsyncedCount = useAppSelector(selectUnsyncedChangeCount)
+    const hasUnsyncedChanges = unsyncedCount > 0
 
     const confirmSignOut = useSingleSubmit(async () => {
         dialog.close()
@@ -38,17 +36,17 @@ export default function SignOutRow() {
             <ConfirmDialog
                 visible={dialog.isOpen}
                 title={
-                    hasUnsyncedRecords
+                    hasUnsyncedChanges
                         ? `${formatCount(unsyncedCount, 'change')} not synced`
                         : 'Sign out?'
                 }
                 message={
-                    hasUnsyncedRecords
+                    hasUnsyncedChanges
                         ? 'Unsynced changes stay on this phone until you sign in here again. Uninstalling Ripline would lose them.'
                         : 'Your records are safe on the server and will be removed from this phone. You need a connection to sign in again.'
                 }
-                confirmLabel={hasUnsyncedRecords ? 'Sign out anyway' : 'Sign out'}
-                destructive={hasUnsyncedRecords}
+                confirmLabel={hasUnsyncedChanges ? 'Sign out anyway' : 'Sign out'}
+                destructive={hasUnsyncedChanges}
                 onConfirm={confirmSignOut}
                 onCancel={dialog.close}
             />
