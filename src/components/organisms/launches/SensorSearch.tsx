@@ -39,7 +39,7 @@ export default function SensorSearch({ state, onSearch, onConnect }: SensorSearc
                 <ScanIndicator
                     isActive
                     title="Connecting…"
-                    message={`Keep ${state.device.name} close to this phone.`}
+                    message="Keep the sensor close to this phone."
                 />
                 <Button variant="text" label="Cancel" onPress={onSearch} />
             </>

@@ -57,7 +57,7 @@ export default function SensorUnavailableState({ reason, onRetry }: SensorUnavai
     return (
         <EmptyState
             {...EXPLANATIONS[reason]}
-            iconColor="info"
+            iconColor={reason === 'failed' ? 'error' : 'info'}
             action={reason === 'unsupported' ? undefined : action}
             secondaryAction={secondaryAction}
         />
