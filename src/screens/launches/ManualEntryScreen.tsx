@@ -74,9 +74,10 @@ export default function ManualEntryScreen({ navigation, route }: RootScreenProps
                         style={styles.button}
                     />
                     <Button
-                        label="Save launch"
+                        label="Save"
+                        accessibilityLabel="Save launch"
                         onPress={() => submit(true)}
-                        style={styles.button}
+                        style={styles.primaryButton}
                     />
                 </View>
             }
@@ -143,8 +144,9 @@ export default function ManualEntryScreen({ navigation, route }: RootScreenProps
     )
 }
 
-// Unlike in a `ButtonRow`, the widths follow the labels, so the longer one wraps only on a narrow screen.
+// Unlike in a `ButtonRow`, the widths follow the labels, which keeps the longer one on one line.
 const styles = StyleSheet.create({
     buttons: { flexDirection: 'row', gap: spacing.md },
     button: { flexGrow: 1, flexShrink: 1 },
+    primaryButton: { flexGrow: 3 },
 })
