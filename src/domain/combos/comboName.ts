@@ -18,10 +18,10 @@ function getAbbreviation(part: NamedPart | undefined): string {
 }
 
 /**
- * Names a combo in players' notation: "Phoenix Wing 1-60R", "Dran Brave S6-60V", or
+ * Writes the parts in players' notation: "Phoenix Wing 1-60R", "Dran Brave S6-60V", or
  * "Pegasus Blast ATr" when the ratchet is integrated into the blade or bit.
  */
-export function suggestComboName(parts: readonly NamedPart[]): string {
+function formatNotation(parts: readonly NamedPart[]): string {
     const [blade, other, ratchet, bit] = (['blade', 'other', 'ratchet', 'bit'] as const).map(type =>
         parts.find(part => part.type === type),
     )
@@ -34,9 +34,20 @@ export function suggestComboName(parts: readonly NamedPart[]): string {
         `${otherCode}${ratchet?.name ?? ''}${bitCode}`,
         bitCode ? '' : bit?.name,
     ]
-    return truncateCodePoints(words.filter(Boolean).join(' '), LIMITS.Combo.name.maxLength).trim()
+    return words.filter(Boolean).join(' ')
+}
+
+const getNamedPart = (part: CollectionPart): NamedPart => part.catalogPart ?? part
+
+export function formatComboNotation(parts: readonly CollectionPart[]): string {
+    return formatNotation(parts.map(getNamedPart))
+}
+
+/** Returns the notation, cut to the length of a combo name. */
+export function suggestComboName(parts: readonly NamedPart[]): string {
+    return truncateCodePoints(formatNotation(parts), LIMITS.Combo.name.maxLength).trim()
 }
 
 export function suggestNameForParts(parts: readonly CollectionPart[]): string {
-    return suggestComboName(parts.map(part => part.catalogPart ?? part))
+    return suggestComboName(parts.map(getNamedPart))
 }

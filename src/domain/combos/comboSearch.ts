@@ -2,7 +2,7 @@ import { listCollectionSearchTerms } from '@ripline/domain/collection/collection
 import { createSearchMatcher, getSearchKey } from '@ripline/domain/text'
 
 import type { AssembledCombo } from './assembledCombo'
-import { suggestNameForParts } from './comboName'
+import { formatComboNotation } from './comboName'
 
 /** Searches by a combo's name, its notation ("9-60B"), or the name, code or alias of a part. */
 export function searchCombos<Item extends AssembledCombo>(
@@ -13,7 +13,7 @@ export function searchCombos<Item extends AssembledCombo>(
     return combos.filter(({ combo, parts }) => {
         const terms = [
             combo.name,
-            suggestNameForParts(parts),
+            formatComboNotation(parts),
             ...parts.flatMap(listCollectionSearchTerms),
         ]
         return matchesQuery(terms.map(getSearchKey).join(' '))

@@ -7,7 +7,7 @@ import IconButton from '@ripline/components/atoms/IconButton'
 import SyncMark from '@ripline/components/atoms/SyncMark'
 import Text from '@ripline/components/atoms/Text'
 import PartPicture from '@ripline/components/molecules/PartPicture'
-import { suggestNameForParts } from '@ripline/domain/combos/comboName'
+import { formatComboNotation } from '@ripline/domain/combos/comboName'
 import type { ComboSummary } from '@ripline/domain/combos/comboSummary'
 import {
     formatLaunchCount,
@@ -35,7 +35,7 @@ const MIN_WIDTH_FOR_FOUR_PICTURES = 380
 
 function ComboCard({ summary, onPress }: ComboCardProps) {
     const { combo, parts, matchCount, resultCounts, launchTotals, totalWeightG } = summary
-    const notation = suggestNameForParts(parts)
+    const notation = formatComboNotation(parts)
     const save = useSave()
     const { width } = useWindowDimensions()
     const pictureSize = parts.length > 3 && width < MIN_WIDTH_FOR_FOUR_PICTURES ? 36 : 52
