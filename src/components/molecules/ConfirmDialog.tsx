@@ -24,6 +24,7 @@ export interface ConfirmDialogProps {
     alternative?: ButtonProps
     onConfirm: () => void
     onCancel: () => void
+    /** A field or an error, which stays in view while `message` scrolls. */
     children?: ReactNode
 }
 
@@ -61,8 +62,8 @@ export default function ConfirmDialog({
                             {title}
                         </Text>
                         {message ? <Text color="textMuted">{message}</Text> : null}
-                        {children}
                     </ScrollView>
+                    {children ? <View style={styles.fixedContent}>{children}</View> : null}
                     <View style={styles.buttons}>
                         <Button
                             variant={destructive ? 'danger' : 'primary'}
@@ -105,5 +106,6 @@ const useStyles = createStylesHook(({ colors }) => ({
         backgroundColor: colors.surface,
     },
     content: { gap: spacing.sm, padding: DIALOG_PADDING, paddingBottom: spacing.sm },
+    fixedContent: { gap: spacing.sm, paddingHorizontal: DIALOG_PADDING, paddingBottom: spacing.sm },
     buttons: { gap: spacing.sm, padding: DIALOG_PADDING, paddingTop: spacing.md },
 }))
