@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native'
+
 import type { RecordSet } from '@ripline/types/api'
 
 import { SAMPLE_CATALOG_PARTS } from '../../../dev/sampleCatalogue'
@@ -19,6 +21,8 @@ export const wallCombo = comboFactory.build({
     name: 'The Wall',
     partIds: [blade.id, ratchet.id, ball.id],
 })
+
+export const getNameField = () => screen.getByLabelText('Name')
 
 /** Opens Combos on a phone that owns the parts above and holds `records`. */
 export async function openCombos(records: RecordSet = {}) {
