@@ -60,3 +60,12 @@ textarea {
 .date-picker.dark {
     color-scheme: dark;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. Under the navigators' `display: none`, a list
+ * measures its rows as 0 high and renders all of them.
+ */
+#root div[style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+}

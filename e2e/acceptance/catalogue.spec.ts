@@ -64,3 +64,17 @@ test('finds parts of the whole catalogue by name, alias and code', async ({ page
         ).toBeInViewport()
     }
 })
+
+test('stays virtualized and scrolled while a part is open', async ({ page }) => {
+    await page.getByRole('button', { name: /^Bear Scratch,/ }).hover()
+    await page.mouse.wheel(0, 1000)
+    const row = page.getByRole('button', { name: /^Captain America,/ })
+    await row.click({ trial: true })
+    const rowBox = await row.boundingBox()
+
+    await row.click()
+    await page.getByRole('button', { name: 'Back', exact: true }).click()
+
+    await expect.poll(() => row.boundingBox()).toEqual(rowBox)
+    expect(await page.getByRole('checkbox', { name: /^Compare / }).count()).toBeLessThan(50)
+})
