@@ -6,8 +6,8 @@ import { DOUBLE_TAP_INTERVAL_MS } from './useSingleSubmit'
  * For a tap that puts a destructive control under the finger: call `activate` in its handler and
  * disable that control while `isActive`, so that the second tap of a double tap misses it.
  */
-export function useDoubleTapGuard() {
-    const [isActive, setIsActive] = useState(false)
+export function useDoubleTapGuard({ isInitiallyActive = false } = {}) {
+    const [isActive, setIsActive] = useState(isInitiallyActive)
 
     useEffect(() => {
         if (isActive) {

@@ -7,6 +7,8 @@ import ConfirmDialog from '@ripline/components/molecules/ConfirmDialog'
 import Screen from '@ripline/components/molecules/Screen'
 import { useDiscardPrompt } from '@ripline/hooks/useDiscardPrompt'
 
+import { confirmDialog } from '../support/renderApp'
+
 jest.useFakeTimers()
 
 const Stack = createNativeStackNavigator()
@@ -60,11 +62,11 @@ it('stays on "Keep editing"', () => {
     expect(screen.queryByText('Discard changes?')).toBeNull()
 })
 
-it('leaves on "Discard"', () => {
+it('leaves on "Discard"', async () => {
     renderEditor({ isDirty: true })
 
     pressButton('Back')
-    pressButton('Discard')
+    await confirmDialog('Discard')
 
     expect(screen.queryByText('Editor')).toBeNull()
 })

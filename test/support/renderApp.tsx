@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native'
 
 import App from '@ripline/App'
+import { DOUBLE_TAP_INTERVAL_MS } from '@ripline/hooks/useSingleSubmit'
 import type { ApiClient } from '@ripline/types/api'
 
 import type { TestPhone } from './TestPhone'
@@ -21,6 +22,12 @@ export async function renderApp(phone: TestPhone<ApiClient>) {
 export async function press(name: string | RegExp, role = 'button') {
     fireEvent.press(screen.getByRole(role, { name }))
     await advanceTime()
+}
+
+/** Presses the destructive button of a dialog, which ignores the double tap that opened it. */
+export async function confirmDialog(name: string | RegExp) {
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS)
+    await press(name)
 }
 
 export async function typeText(label: string, text: string) {

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import Button, { type ButtonProps } from '@ripline/components/atoms/Button'
 import Text from '@ripline/components/atoms/Text'
+import { useDoubleTapGuard } from '@ripline/hooks/useDoubleTapGuard'
 import { useEntranceAnimation } from '@ripline/hooks/useEntranceAnimation'
 import { createStylesHook, radii, spacing } from '@ripline/theme'
 
@@ -17,7 +18,6 @@ export interface ConfirmDialogProps {
     confirmLabel: string
     cancelLabel?: string
     destructive?: boolean
-    confirmDisabled?: boolean
     /** Shows progress on the confirm button and blocks the other choices. */
     loading?: boolean
     /** A third choice, between confirm and cancel. */
@@ -31,6 +31,12 @@ export interface ConfirmDialogProps {
 const DIALOG_PADDING = 20
 const ZOOM_IN = { from: { transform: [{ scale: 0.94 }] } }
 
+/** It mounts with the dialog, possibly under the second tap of the double tap that opened it. */
+function DestructiveButton(buttonProps: ButtonProps) {
+    const doubleTapGuard = useDoubleTapGuard({ isInitiallyActive: true })
+    return <Button {...buttonProps} variant="danger" disabled={doubleTapGuard.isActive} />
+}
+
 /** The caller hides it in each handler. */
 export default function ConfirmDialog({
     visible,
@@ -39,7 +45,6 @@ export default function ConfirmDialog({
     confirmLabel,
     cancelLabel = 'Cancel',
     destructive = false,
-    confirmDisabled = false,
     loading = false,
     alternative,
     onConfirm,
@@ -49,6 +54,7 @@ export default function ConfirmDialog({
     const styles = useStyles()
     const insets = useSafeAreaInsets()
     const zoomIn = useEntranceAnimation(ZOOM_IN)
+    const ConfirmButton = destructive ? DestructiveButton : Button
     return (
         <Overlay visible={visible} label={title} onClose={() => !loading && onCancel()}>
             <View style={[styles.container, { paddingBottom: insets.bottom + spacing.xl }]}>
@@ -65,13 +71,7 @@ export default function ConfirmDialog({
                     </ScrollView>
                     {children ? <View style={styles.fixedContent}>{children}</View> : null}
                     <View style={styles.buttons}>
-                        <Button
-                            variant={destructive ? 'danger' : 'primary'}
-                            label={confirmLabel}
-                            disabled={confirmDisabled}
-                            loading={loading}
-                            onPress={onConfirm}
-                        />
+                        <ConfirmButton label={confirmLabel} loading={loading} onPress={onConfirm} />
                         {alternative && (
                             <Button variant="secondary" disabled={loading} {...alternative} />
                         )}

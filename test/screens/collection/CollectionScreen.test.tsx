@@ -5,7 +5,7 @@ import { selectCombos } from '@ripline/store/combos/comboSelectors'
 
 import { SAMPLE_CATALOG_PARTS } from '../../../dev/sampleCatalogue'
 import { catalogPartFactory, comboFactory, ownedPartFactory } from '../../factories/records'
-import { advanceTime, openFromMenu, press, renderApp } from '../../support/renderApp'
+import { confirmDialog, advanceTime, openFromMenu, press, renderApp } from '../../support/renderApp'
 import { buildOwnedPart, createPhoneWithRecords } from '../../support/sampleCollection'
 
 const blade = buildOwnedPart('Dran Sword')
@@ -112,7 +112,7 @@ describe('deleting', () => {
     it('brings back the part and its combos with Undo', async () => {
         await openCollection()
         await deleteRow(/^Ball/)
-        await press('Delete part')
+        await confirmDialog('Delete part')
 
         await press('Undo')
 

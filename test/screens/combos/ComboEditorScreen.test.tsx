@@ -6,7 +6,7 @@ import { selectMatches } from '@ripline/store/matches/matchSelectors'
 
 import { buildMatches } from '../../factories/matchRecords'
 import { battleFactory } from '../../factories/records'
-import { press } from '../../support/renderApp'
+import { confirmDialog, press } from '../../support/renderApp'
 import {
     blade,
     getNameField,
@@ -174,7 +174,7 @@ describe('a combo that is 4-0 with Ball', () => {
         const phone = await openWallCombo({ matches })
         await press('Delete combo')
 
-        await press('Delete')
+        await confirmDialog('Delete')
 
         expect(screen.getByText('No combos yet')).toBeOnTheScreen()
         expect(phone.select(selectMatches)).toHaveLength(4)

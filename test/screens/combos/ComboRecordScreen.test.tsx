@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native'
 
 import { buildMatches } from '../../factories/matchRecords'
 import { battleFactory } from '../../factories/records'
-import { press } from '../../support/renderApp'
+import { confirmDialog, press } from '../../support/renderApp'
 import { openWallCombo, wallCombo } from './comboFixtures'
 
 beforeEach(() => jest.useFakeTimers())
@@ -66,7 +66,7 @@ it('follows the link once the edit is discarded', async () => {
     await press('Full record')
 
     await press(/^Matches/)
-    await press('Discard')
+    await confirmDialog('Discard')
 
     expect(screen.getByRole('heading', { name: 'Matches' })).toBeOnTheScreen()
 })

@@ -7,7 +7,7 @@ import { saveUserValues } from '@ripline/store/userData/userDataThunks'
 import { buildSessionRecords } from '../../factories/launchSessions'
 import { comboFactory } from '../../factories/records'
 import { createSignedInPhone } from '../../support/phones'
-import { press } from '../../support/renderApp'
+import { confirmDialog, press } from '../../support/renderApp'
 import { changeTechnique, listStoredSpeeds, openLaunchLog } from './launchScreens'
 
 const combo = comboFactory.build({ name: 'Rod Wall' })
@@ -135,7 +135,7 @@ describe('session detail', () => {
 
     it('deletes the session after a confirmation', async () => {
         await press('Delete session')
-        await press('Delete')
+        await confirmDialog('Delete')
 
         expect(screen.getByRole('heading', { name: 'No launches yet' })).toBeOnTheScreen()
     })

@@ -7,7 +7,7 @@ import { selectOpponents } from '@ripline/store/opponents/opponentSelectors'
 
 import { matchFactory } from '../../factories/records'
 import { editMatch } from '../../support/matchEdits'
-import { advanceTime, press, typeText } from '../../support/renderApp'
+import { confirmDialog, advanceTime, press, typeText } from '../../support/renderApp'
 import { getRadio, jordan, openMatches, openNewMatch, phoenix, pickScore } from './matchScreenSetup'
 
 jest.useFakeTimers()
@@ -270,7 +270,7 @@ describe('a saved match', () => {
         await openSavedMatch()
 
         await press('Delete match')
-        await press('Delete')
+        await confirmDialog('Delete')
 
         expect(screen.getByText('No matches yet')).toBeOnTheScreen()
     })

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 
 import { selectUnfinishedMatch } from '@ripline/store/matches/matchEditorSelectors'
 
-import { openFromMenu, press, renderApp, typeText } from '../../support/renderApp'
+import { confirmDialog, openFromMenu, press, renderApp, typeText } from '../../support/renderApp'
 import { getRadio, openNewMatch, pickScore } from './matchScreenSetup'
 
 jest.useFakeTimers()
@@ -60,7 +60,7 @@ it('is kept when the player leaves to finish later', async () => {
 
 it('is removed when the player leaves and discards it', async () => {
     await press('Close')
-    await press('Discard')
+    await confirmDialog('Discard')
 
     expect(screen.getByText('No matches yet')).toBeOnTheScreen()
     expect(phone.select(selectUnfinishedMatch)).toBeNull()

@@ -10,7 +10,7 @@ import type { RecordSet } from '@ripline/types/api'
 import { buildMatches } from '../../factories/matchRecords'
 import { battleFactory, comboFactory, opponentFactory } from '../../factories/records'
 import { createSignedInPhone } from '../../support/phones'
-import { openFromMenu, press, renderApp, typeText } from '../../support/renderApp'
+import { confirmDialog, openFromMenu, press, renderApp, typeText } from '../../support/renderApp'
 
 beforeEach(() => jest.useFakeTimers())
 
@@ -120,7 +120,7 @@ describe('the detail', () => {
         const phone = await openJordan()
         await chooseAction('Delete')
 
-        await press('Delete opponent')
+        await confirmDialog('Delete opponent')
 
         expect(screen.getByRole('heading', { name: 'Opponents' })).toBeOnTheScreen()
         expect(phone.select(selectOpponents)).toMatchObject([{ name: 'Jordy' }])

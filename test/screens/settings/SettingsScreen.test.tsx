@@ -1,13 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import { DOUBLE_TAP_INTERVAL_MS } from '@ripline/hooks/useSingleSubmit'
 import { selectThemePreference } from '@ripline/store/settings/settingsSlice'
 import { selectUserValues } from '@ripline/store/userData/userDataSelectors'
 import { saveUserValues } from '@ripline/store/userData/userDataThunks'
 
 import { matchFactory } from '../../factories/records'
 import { createSignedInPhone, goOffline } from '../../support/phones'
-import { advanceTime, openFromMenu, press, renderApp } from '../../support/renderApp'
+import { confirmDialog, advanceTime, openFromMenu, press, renderApp } from '../../support/renderApp'
 
 beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.restoreAllMocks())
@@ -178,9 +177,8 @@ describe('account deletion', () => {
         const phone = await renderSettings()
         phone.apiClient.failNextRequest('deleteAccount', 'timeout')
         await press('Delete account')
-        await advanceTime(DOUBLE_TAP_INTERVAL_MS)
 
-        await press('Delete permanently')
+        await confirmDialog('Delete permanently')
 
         expect(screen.getByRole('alert', { name: /^No connection/ })).toBeOnTheScreen()
     })

@@ -8,7 +8,6 @@ import { showErrorToast } from '@ripline/components/molecules/toast'
 import { describeAccountError } from '@ripline/hooks/account/accountErrors'
 import { useAppDispatch, useAppSelector } from '@ripline/hooks/storeHooks'
 import { useDisclosure } from '@ripline/hooks/useDisclosure'
-import { useDoubleTapGuard } from '@ripline/hooks/useDoubleTapGuard'
 import { useSingleSubmit } from '@ripline/hooks/useSingleSubmit'
 import { deleteAccount } from '@ripline/store/account/accountThunks'
 import { selectIsOnline } from '@ripline/store/sync/syncSelectors'
@@ -16,7 +15,6 @@ import { selectIsOnline } from '@ripline/store/sync/syncSelectors'
 export default function DeleteAccountRow() {
     const dispatch = useAppDispatch()
     const dialog = useDisclosure()
-    const doubleTapGuard = useDoubleTapGuard()
     const isOnline = useAppSelector(selectIsOnline)
     const [isDeleting, setIsDeleting] = useState(false)
     const [errorMessage, setErrorMessage] = useState<string | null>(null)
@@ -24,7 +22,6 @@ export default function DeleteAccountRow() {
     const requestConfirmation = () => {
         if (isOnline) {
             setErrorMessage(null)
-            doubleTapGuard.activate()
             dialog.open()
         } else {
             showErrorToast('Deleting your account needs a connection.')
@@ -57,7 +54,6 @@ export default function DeleteAccountRow() {
                 message="Your parts, combos, launches, opponents and matches are deleted from the server and this phone. This cannot be undone."
                 confirmLabel="Delete permanently"
                 destructive
-                confirmDisabled={doubleTapGuard.isActive}
                 loading={isDeleting}
                 onConfirm={confirmDeletion}
                 onCancel={dialog.close}
