@@ -7,13 +7,13 @@ import type { SignUpRequest } from '@ripline/types/api'
 
 import { DEMO_ACCOUNT } from '../dev/demo/demoAccount'
 import { TestServer } from '../test/support/TestServer'
+import { expectNoAccessibilityViolations } from './support/accessibility'
 import { Account } from './support/Account'
 import { captureScreen } from './support/captureScreen'
 import { Phone } from './support/Phone'
 import { PREVIEW_ORIGIN } from './support/previewFiles'
 
 export { expect }
-export { expectNoAccessibilityViolations } from './support/accessibility'
 export type { Account, Phone }
 
 interface Fixtures {
@@ -59,6 +59,10 @@ export const test = base.extend<Fixtures>({
     },
     capture: async ({ page }, provide, testInfo) => {
         const feature = path.basename(testInfo.file, '.screenshots.ts')
-        await provide(name => captureScreen(page, feature, name))
+        await provide(name =>
+            testInfo.project.name === 'screenshots'
+                ? captureScreen(page, feature, name)
+                : expectNoAccessibilityViolations(page, name),
+        )
     },
 })

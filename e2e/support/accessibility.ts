@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright'
 import { expect, type Page } from '@playwright/test'
 
 /** Returns one line per element with a serious or critical axe violation. */
-export async function listAccessibilityViolations(page: Page): Promise<string[]> {
+async function listAccessibilityViolations(page: Page): Promise<string[]> {
     // Legacy mode analyses in the page itself; the default opens a second page for every run.
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze()
     return violations
@@ -12,7 +12,11 @@ export async function listAccessibilityViolations(page: Page): Promise<string[]>
         )
 }
 
-/** Retries, because an element that is still fading in has too little contrast. */
-export async function expectNoAccessibilityViolations(page: Page): Promise<void> {
-    await expect.poll(() => listAccessibilityViolations(page), { timeout: 20_000 }).toEqual([])
+/** Checks both colour schemes. It retries, because an element that fades in lacks contrast. */
+export async function expectNoAccessibilityViolations(page: Page, stateName: string) {
+    for (const colorScheme of ['light', 'dark'] as const) {
+        await page.emulateMedia({ colorScheme })
+        const message = `axe violations in ${stateName} (${colorScheme})`
+        await expect.poll(() => listAccessibilityViolations(page), { message }).toEqual([])
+    }
 }

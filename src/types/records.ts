@@ -5,7 +5,6 @@ type Schemas = components['schemas']
 export type CatalogPart = Schemas['CatalogPart']
 export type PartType = Schemas['PartType']
 export type Product = Schemas['Product']
-export type ProductTop = Schemas['ProductTop']
 
 export type RecordMetadata = Schemas['RecordMetadata']
 export type Profile = Schemas['Profile']
