@@ -54,8 +54,7 @@ for (const [code, topName, partNames] of [
         await page.getByRole('button', { name: 'Add parts' }).click()
         await page.getByRole('button', { name: /^By product/ }).click()
         await expect(page.getByLabel('Code or name')).toBeFocused()
-        // The preview measures rows in a timer, which keys without a pause would starve.
-        await page.keyboard.type(code, { delay: 100 })
+        await page.keyboard.type(code)
         await page.getByRole('button', { name: topName }).click()
         await page.getByRole('button', { name: 'Add 3 parts' }).click()
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
-import { createStylesHook, sizes, spacing } from '@ripline/theme'
+import { createStylesHook, spacing } from '@ripline/theme'
 
 import ActionBar from './ActionBar'
 import ScreenHeader, { type ScreenHeaderProps } from './ScreenHeader'
@@ -19,19 +19,7 @@ export interface ScreenProps extends ScreenHeaderProps {
     children: ReactNode
 }
 
-/** Values for the `contentContainerStyle` of a list inside a `Screen`. */
-export const listContentStyles = StyleSheet.create({
-    default: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
-    withFloatingButton: {
-        paddingHorizontal: spacing.lg,
-        paddingBottom: sizes.floatingButtonClearance,
-    },
-})
-
-/** The `maintainVisibleContentPosition` of a FlashList whose rows a search or a sort replaces. */
-export const NO_SCROLL_ANCHORING = { disabled: true }
-
-/** The frame of a screen whose content scrolls itself, such as a FlashList. */
+/** The frame of a screen whose content scrolls itself, such as a `VirtualList`. */
 export default function Screen({
     banner,
     toolbar,

@@ -1,14 +1,14 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react'
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import Icon from '@ripline/components/atoms/Icon'
+import { useScrollReset } from '@ripline/hooks/useScrollReset'
 import { spacing } from '@ripline/theme'
 
 import EmptyState from './EmptyState'
 import ListRow from './ListRow'
-import { listContentStyles, NO_SCROLL_ANCHORING } from './Screen'
 import SearchBar from './SearchBar'
+import VirtualList from './VirtualList'
 
 export interface SearchableListProps<Item> {
     searchPlaceholder: string
@@ -42,14 +42,10 @@ export default function SearchableList<Item>({
     header,
 }: SearchableListProps<Item>) {
     const [searchText, setSearchText] = useState('')
-    const listRef = useRef<FlashListRef<Item>>(null)
     const query = searchText.trim()
+    const listRef = useScrollReset<Item>([query])
     const items = useMemo(() => getItems(query), [getItems, query])
     const createLabel = onCreate && query !== '' ? getCreateLabel(query) : null
-    const changeSearchText = (text: string) => {
-        setSearchText(text)
-        listRef.current?.scrollToOffset({ offset: 0, animated: false })
-    }
     const emptyState =
         query === '' ? (
             <EmptyState
@@ -72,7 +68,7 @@ export default function SearchableList<Item>({
                 <SearchBar
                     placeholder={searchPlaceholder}
                     value={searchText}
-                    onChangeText={changeSearchText}
+                    onChangeText={setSearchText}
                     maxLength={maxQueryLength}
                     autoFocus={autoFocus}
                 />
@@ -87,7 +83,7 @@ export default function SearchableList<Item>({
                     />
                 )}
             </View>
-            <FlashList
+            <VirtualList
                 ref={listRef}
                 data={items}
                 keyExtractor={keyExtractor}
@@ -96,10 +92,6 @@ export default function SearchableList<Item>({
                 }
                 ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
                 ListEmptyComponent={createLabel === null ? emptyState : null}
-                maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-                keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
-                contentContainerStyle={listContentStyles.default}
             />
         </View>
     )

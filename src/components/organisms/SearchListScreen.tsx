@@ -1,20 +1,18 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react'
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react'
 
 import type { ButtonProps } from '@ripline/components/atoms/Button'
 import FloatingButton from '@ripline/components/atoms/FloatingButton'
 import NoResultsState from '@ripline/components/molecules/NoResultsState'
 import type { SheetOption } from '@ripline/components/molecules/OptionSheet'
-import Screen, {
-    listContentStyles,
-    NO_SCROLL_ANCHORING,
-} from '@ripline/components/molecules/Screen'
+import Screen from '@ripline/components/molecules/Screen'
 import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
 import SearchBar from '@ripline/components/molecules/SearchBar'
 import SkeletonRows from '@ripline/components/molecules/SkeletonRows'
 import SortButton from '@ripline/components/molecules/SortButton'
+import VirtualList from '@ripline/components/molecules/VirtualList'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
 import { usePullToRefresh } from '@ripline/hooks/usePullToRefresh'
+import { useScrollReset } from '@ripline/hooks/useScrollReset'
 import {
     selectIsFirstSyncBlocked,
     selectIsFirstSyncRunning,
@@ -53,12 +51,11 @@ export default function SearchListScreen<Item extends { id: string }, SortKey ex
     const isFirstSyncRunning = useAppSelector(selectIsFirstSyncRunning)
     const isFirstSyncBlocked = useAppSelector(selectIsFirstSyncBlocked)
     const refreshProps = usePullToRefresh()
-    const listRef = useRef<FlashListRef<Item>>(null)
     const [query, setQuery] = useState('')
     const [sortKey, setSortKey] = useState(sortOptions[0].value)
     const sortedItems = useMemo(() => sortItems(items, sortKey), [sortItems, items, sortKey])
     const rows = useMemo(() => searchItems(sortedItems, query), [searchItems, sortedItems, query])
-    const scrollToTop = () => listRef.current?.scrollToOffset({ offset: 0, animated: false })
+    const listRef = useScrollReset<Item>([query, sortKey])
     const screenProps = { title, navigationButton: 'menu', banner: <OfflineBanner /> } as const
 
     if (items.length === 0) {
@@ -77,24 +74,14 @@ export default function SearchListScreen<Item extends { id: string }, SortKey ex
                     label="Sort"
                     options={sortOptions}
                     value={sortKey}
-                    onChange={value => {
-                        setSortKey(value)
-                        scrollToTop()
-                    }}
+                    onChange={setSortKey}
                 />
             }
             toolbar={
-                <SearchBar
-                    placeholder={searchPlaceholder}
-                    value={query}
-                    onChangeText={text => {
-                        setQuery(text)
-                        scrollToTop()
-                    }}
-                />
+                <SearchBar placeholder={searchPlaceholder} value={query} onChangeText={setQuery} />
             }
         >
-            <FlashList
+            <VirtualList
                 {...refreshProps}
                 ref={listRef}
                 data={rows}
@@ -108,10 +95,7 @@ export default function SearchListScreen<Item extends { id: string }, SortKey ex
                         onClear={() => setQuery('')}
                     />
                 }
-                maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-                keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
-                contentContainerStyle={listContentStyles.withFloatingButton}
+                hasFloatingButton
             />
             <FloatingButton {...addAction} />
         </Screen>

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import { StyleSheet } from 'react-native'
 
 import Card from '@ripline/components/atoms/Card'
 import Text from '@ripline/components/atoms/Text'
 import DeletedRecordScreen from '@ripline/components/molecules/DeletedRecordScreen'
-import Screen, { listContentStyles } from '@ripline/components/molecules/Screen'
+import Screen from '@ripline/components/molecules/Screen'
+import VirtualList from '@ripline/components/molecules/VirtualList'
 import MatchupFootnote from '@ripline/components/organisms/analysis/MatchupFootnote'
 import MatchupRow from '@ripline/components/organisms/analysis/MatchupRow'
 import ComboRecordHeader from '@ripline/components/organisms/combos/ComboRecordHeader'
@@ -28,7 +28,7 @@ export default function ComboRecordScreen({ route }: RootScreenProps<'ComboRecor
     }
     return (
         <Screen title="Combo record" navigationButton="back">
-            <FlashList
+            <VirtualList
                 data={analysis.matchups}
                 keyExtractor={matchup => matchup.key}
                 renderItem={({ item, index }) => (
@@ -50,7 +50,6 @@ export default function ComboRecordScreen({ route }: RootScreenProps<'ComboRecor
                         </Text>
                     </Card>
                 }
-                contentContainerStyle={listContentStyles.default}
             />
         </Screen>
     )

@@ -1,12 +1,8 @@
-import { FlashList } from '@shopify/flash-list'
-
 import Button from '@ripline/components/atoms/Button'
 import DeletedRecordScreen from '@ripline/components/molecules/DeletedRecordScreen'
 import EmptyState from '@ripline/components/molecules/EmptyState'
-import Screen, {
-    listContentStyles,
-    NO_SCROLL_ANCHORING,
-} from '@ripline/components/molecules/Screen'
+import Screen from '@ripline/components/molecules/Screen'
+import VirtualList from '@ripline/components/molecules/VirtualList'
 import MatchRow from '@ripline/components/organisms/matches/MatchRow'
 import OfflineBanner from '@ripline/components/organisms/OfflineBanner'
 import OpponentMenu from '@ripline/components/organisms/opponents/OpponentMenu'
@@ -41,7 +37,7 @@ export default function OpponentDetailScreen({
                 />
             }
         >
-            <FlashList
+            <VirtualList
                 {...refreshProps}
                 data={matches}
                 keyExtractor={match => match.id}
@@ -63,8 +59,6 @@ export default function OpponentDetailScreen({
                         message="Log one to see what they play and your best combo against them."
                     />
                 }
-                maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-                contentContainerStyle={listContentStyles.default}
             />
         </Screen>
     )

@@ -1,11 +1,11 @@
-import { FlashList } from '@shopify/flash-list'
 import { StyleSheet } from 'react-native'
 
 import Button from '@ripline/components/atoms/Button'
 import Text from '@ripline/components/atoms/Text'
 import EmptyState from '@ripline/components/molecules/EmptyState'
-import Screen, { listContentStyles } from '@ripline/components/molecules/Screen'
+import Screen from '@ripline/components/molecules/Screen'
 import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
+import VirtualList from '@ripline/components/molecules/VirtualList'
 import OfflineBanner from '@ripline/components/organisms/OfflineBanner'
 import RejectedRecordRow from '@ripline/components/organisms/sync/RejectedRecordRow'
 import { useAppSelector } from '@ripline/hooks/storeHooks'
@@ -49,10 +49,9 @@ export default function RejectedRecordsScreen({ navigation }: RootScreenProps<'R
                 />
             }
         >
-            <FlashList
+            <VirtualList
                 data={entries}
                 keyExtractor={({ record }) => record.id}
-                contentContainerStyle={listContentStyles.default}
                 ListHeaderComponent={
                     <Text color="textMuted" style={styles.introduction}>
                         These are saved on this phone only. Open each one and correct or delete it.

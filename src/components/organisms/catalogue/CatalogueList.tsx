@@ -1,8 +1,8 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list'
+import type { ListRenderItem } from '@shopify/flash-list'
 
 import NoResultsState from '@ripline/components/molecules/NoResultsState'
-import { listContentStyles } from '@ripline/components/molecules/Screen'
 import SectionHeader from '@ripline/components/molecules/SectionHeader'
+import VirtualList from '@ripline/components/molecules/VirtualList'
 import { EMPTY_FILTERS } from '@ripline/domain/catalogue/catalogueFilters'
 import { formatCount } from '@ripline/domain/format'
 import type { CatalogueQuery } from '@ripline/hooks/catalogue/useCatalogueQuery'
@@ -24,15 +24,15 @@ const getPartId = (part: CatalogPart) => part.id
 export default function CatalogueList({ query, controlLabel, renderItem }: CatalogueListProps) {
     const { parts, searchText, filters, sort } = query
     const refreshProps = usePullToRefresh(refreshCatalogue)
-    const scrollProps = useScrollReset<CatalogPart>([searchText, filters, sort])
+    const listRef = useScrollReset<CatalogPart>([searchText, filters, sort])
     const clearCriteria = () => {
         query.setSearchText('')
         query.changeFilters(EMPTY_FILTERS)
     }
     return (
-        <FlashList
+        <VirtualList
             {...refreshProps}
-            {...scrollProps}
+            ref={listRef}
             data={parts}
             keyExtractor={getPartId}
             renderItem={renderItem}
@@ -45,9 +45,6 @@ export default function CatalogueList({ query, controlLabel, renderItem }: Catal
                 ) : null
             }
             ListEmptyComponent={<NoResultsState onClear={clearCriteria} />}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={listContentStyles.default}
         />
     )
 }

@@ -1,10 +1,10 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list'
+import type { ListRenderItem } from '@shopify/flash-list'
 import { useCallback } from 'react'
 
 import ConfirmDialog from '@ripline/components/molecules/ConfirmDialog'
 import NoResultsState from '@ripline/components/molecules/NoResultsState'
-import { listContentStyles } from '@ripline/components/molecules/Screen'
 import SectionHeader from '@ripline/components/molecules/SectionHeader'
+import VirtualList from '@ripline/components/molecules/VirtualList'
 import type { CollectionListItem } from '@ripline/domain/collection/collectionList'
 import { formatCount } from '@ripline/domain/format'
 import { PART_TYPE_LABELS } from '@ripline/domain/partTypes'
@@ -26,7 +26,7 @@ const getItemKind = (item: CollectionListItem) => item.kind
 export default function CollectionList({ query }: CollectionListProps) {
     const { items, searchText, type, sort } = query
     const refreshProps = usePullToRefresh()
-    const scrollProps = useScrollReset<CollectionListItem>([searchText, type, sort])
+    const listRef = useScrollReset<CollectionListItem>([searchText, type, sort])
     const { requestDeletion, warningDialogProps } = usePartDeletion()
     const renderItem = useCallback<ListRenderItem<CollectionListItem>>(
         ({ item }) =>
@@ -51,9 +51,9 @@ export default function CollectionList({ query }: CollectionListProps) {
     }
     return (
         <>
-            <FlashList
+            <VirtualList
                 {...refreshProps}
-                {...scrollProps}
+                ref={listRef}
                 data={items}
                 keyExtractor={getItemKey}
                 getItemType={getItemKind}
@@ -62,9 +62,7 @@ export default function CollectionList({ query }: CollectionListProps) {
                     searchText === '' && type === null ? <SeriesProgressCard /> : null
                 }
                 ListEmptyComponent={<NoResultsState onClear={clearCriteria} />}
-                keyboardShouldPersistTaps="handled"
-                keyboardDismissMode="on-drag"
-                contentContainerStyle={listContentStyles.withFloatingButton}
+                hasFloatingButton
             />
             <ConfirmDialog {...warningDialogProps} />
         </>

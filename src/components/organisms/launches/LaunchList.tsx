@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
 
-import { listContentStyles, NO_SCROLL_ANCHORING } from '@ripline/components/molecules/Screen'
 import SectionHeader from '@ripline/components/molecules/SectionHeader'
+import VirtualList from '@ripline/components/molecules/VirtualList'
 import type { LaunchEntry } from '@ripline/domain/launches/launchEntries'
 import { useDeleteLaunch } from '@ripline/hooks/launches/useDeleteLaunch'
 import { useSingleSubmit } from '@ripline/hooks/useSingleSubmit'
@@ -28,7 +27,7 @@ export default function LaunchList({ sections, header, footer }: LaunchListProps
     const items = sections.flatMap(section => [section, ...section.entries])
     const isEntryAt = (index: number) => 'launch' in (items[index] ?? {})
     return (
-        <FlashList
+        <VirtualList
             data={items}
             keyExtractor={item => ('launch' in item ? item.launch.id : item.id)}
             getItemType={item => ('launch' in item ? 'launch' : 'header')}
@@ -46,8 +45,6 @@ export default function LaunchList({ sections, header, footer }: LaunchListProps
             }
             ListHeaderComponent={header}
             ListFooterComponent={footer}
-            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-            contentContainerStyle={listContentStyles.default}
             tabIndex={0}
         />
     )

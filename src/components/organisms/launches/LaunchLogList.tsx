@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list'
 import { type ReactElement, useMemo } from 'react'
 
-import { listContentStyles, NO_SCROLL_ANCHORING } from '@ripline/components/molecules/Screen'
 import SectionHeader from '@ripline/components/molecules/SectionHeader'
+import VirtualList from '@ripline/components/molecules/VirtualList'
 import { formatInteger } from '@ripline/domain/format'
 import type { SessionSummary } from '@ripline/domain/launches/sessionSummary'
 import type { TechniqueComparison } from '@ripline/domain/launches/techniques'
@@ -78,15 +77,13 @@ export default function LaunchLogList({
         }
     }
     return (
-        <FlashList
+        <VirtualList
             {...pullToRefresh}
             data={items}
             keyExtractor={item => item.key}
             getItemType={item => item.type}
             renderItem={renderItem}
             ListHeaderComponent={header}
-            maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
-            contentContainerStyle={listContentStyles.default}
             tabIndex={0}
         />
     )

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list'
 import { type ReactElement, useMemo } from 'react'
 
-import { listContentStyles } from '@ripline/components/molecules/Screen'
 import SectionHeader from '@ripline/components/molecules/SectionHeader'
+import VirtualList from '@ripline/components/molecules/VirtualList'
 import { formatDay } from '@ripline/domain/dates'
 import { joinDetails } from '@ripline/domain/format'
 import type { MatchFilters } from '@ripline/domain/matches/matchFilters'
@@ -28,7 +27,7 @@ interface MatchListProps {
 export default function MatchList({ matches, filters, query, header, emptyState }: MatchListProps) {
     const items = useMemo(() => buildMatchListItems(matches), [matches])
     const pullToRefresh = usePullToRefresh()
-    const scrollReset = useScrollReset<MatchListItem>([filters, query])
+    const listRef = useScrollReset<MatchListItem>([filters, query])
     const renderItem = ({ item }: { item: MatchListItem }) =>
         item.type === 'header' ? (
             <SectionHeader
@@ -44,17 +43,15 @@ export default function MatchList({ matches, filters, query, header, emptyState 
             />
         )
     return (
-        <FlashList
+        <VirtualList
             data={items}
             keyExtractor={item => item.key}
             getItemType={item => item.type}
             renderItem={renderItem}
             ListHeaderComponent={header}
             ListEmptyComponent={emptyState}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={listContentStyles.withFloatingButton}
-            {...scrollReset}
+            hasFloatingButton
+            ref={listRef}
             {...pullToRefresh}
         />
     )
