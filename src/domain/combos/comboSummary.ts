@@ -6,6 +6,8 @@ import type { AssembledCombo } from './assembledCombo'
 /** A combo with its history. Matches count by `myComboId`. */
 export interface ComboSummary extends AssembledCombo {
     matchCount: number
+    /** True when it fought a battle in a match of several combos, which `matchCount` leaves out. */
+    isInMultiComboMatch: boolean
     resultCounts: ResultCounts
     launchTotals: LaunchTotals
 }

@@ -6,6 +6,7 @@ import FormTextField from '@ripline/components/molecules/FormTextField'
 import RejectionBanner from '@ripline/components/molecules/RejectionBanner'
 import ScrollScreen from '@ripline/components/molecules/ScrollScreen'
 import { showSuccessToast } from '@ripline/components/molecules/toast'
+import CollectionBanner from '@ripline/components/organisms/collection/CollectionBanner'
 import ComboNameField from '@ripline/components/organisms/combos/ComboNameField'
 import ComboRecordSection from '@ripline/components/organisms/combos/ComboRecordSection'
 import ComboSlots from '@ripline/components/organisms/combos/ComboSlots'
@@ -19,6 +20,7 @@ import { useDisclosure } from '@ripline/hooks/useDisclosure'
 import { useSave } from '@ripline/hooks/useSave'
 import { useSingleSubmit } from '@ripline/hooks/useSingleSubmit'
 import { selectComboAnalysis } from '@ripline/store/analysis/analysisSelectors'
+import { selectHasUnresolvedParts } from '@ripline/store/collection/collectionSelectors'
 import { selectComboSummariesById } from '@ripline/store/combos/comboSelectors'
 import { deleteCombo, saveCombo } from '@ripline/store/combos/comboThunks'
 import type { AppThunk } from '@ripline/store/types'
@@ -31,6 +33,7 @@ export default function ComboEditorScreen({ navigation, route }: RootScreenProps
     const analysis = useAppSelector(state => summary && selectComboAnalysis(state, summary.id))
     const { form, parts, partsError, hasChangedParts, suggestedName, setName, setSlot, getValues } =
         useComboForm(summary ?? summariesById.get(copiedComboId ?? ''), copiedComboId !== undefined)
+    const hasUnresolvedParts = useAppSelector(selectHasUnresolvedParts)
     const { isDirty } = form.formState
     const { discardDialogProps, allowRemoval } = useDiscardPrompt(isDirty)
     const historyDialog = useDisclosure()
@@ -106,6 +109,7 @@ export default function ComboEditorScreen({ navigation, route }: RootScreenProps
             {comboId && !summary && !deleteDialog.isOpen && (
                 <Banner tone="warning" message="This combo was deleted. Saving restores it." />
             )}
+            {hasUnresolvedParts && <CollectionBanner />}
             <RejectionBanner record={summary?.combo} />
             {summary?.isIncomplete && (
                 <Banner

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { buildMatches } from '../../factories/matchRecords'
-import { comboFactory, launchFactory, sessionFactory } from '../../factories/records'
+import { battleFactory, comboFactory, launchFactory, sessionFactory } from '../../factories/records'
 import { press } from '../../support/renderApp'
 import { blade, openCombos, rush, wallCombo } from './comboFixtures'
 
@@ -35,6 +35,14 @@ it('shows the notation, win rate, record, launch count and weight', async () => 
     expect(screen.getByRole('button', { name: /^The Wall/ })).toHaveTextContent(
         'The WallFew matchesWizard Rod 9-60B2–1–1 · 3 launches · 43.2 g67%win rate',
     )
+})
+
+it('does not say "No matches" of a combo that fought only in 3-on-3', async () => {
+    const battles = [wallCombo, rushCombo].map(({ id }) => battleFactory.build({ myComboId: id }))
+
+    await openCombos({ combos: [wallCombo], matches: buildMatches('W', { battles }) })
+
+    expect(screen.getByRole('button', { name: /^The Wall/ })).toHaveTextContent(/3-on-3 only/)
 })
 
 it('does not repeat a name that is the notation', async () => {

@@ -36,6 +36,7 @@ const MIN_WIDTH_FOR_FOUR_PICTURES = 380
 function ComboCard({ summary, onPress }: ComboCardProps) {
     const { combo, parts, matchCount, resultCounts, launchTotals, totalWeightG } = summary
     const notation = formatComboNotation(parts)
+    const noRecordText = summary.isInMultiComboMatch ? '3-on-3 only' : 'No matches'
     const save = useSave()
     const { width } = useWindowDimensions()
     const pictureSize = parts.length > 3 && width < MIN_WIDTH_FOR_FOUR_PICTURES ? 36 : 52
@@ -60,7 +61,7 @@ function ComboCard({ summary, onPress }: ComboCardProps) {
                     )}
                     <Text variant="secondary">
                         {joinDetails([
-                            matchCount > 0 ? formatResultCounts(resultCounts) : 'No matches',
+                            matchCount > 0 ? formatResultCounts(resultCounts) : noRecordText,
                             formatLaunchCount(launchTotals.count),
                             totalWeightG === null
                                 ? `weight ${NO_VALUE}`
