@@ -20,15 +20,15 @@ export interface LaunchStatistics {
 }
 
 export function sumLaunches(launches: readonly { rpm: number }[]): LaunchTotals {
-    const totals = { count: launches.length, rpmSum: 0, squaredRpmSum: 0, bestRpm: 0 }
-    for (const { rpm } of launches) {
-        totals.rpmSum += rpm
-        totals.squaredRpmSum += rpm * rpm
-        if (rpm > totals.bestRpm) {
-            totals.bestRpm = rpm
-        }
-    }
-    return totals
+    let rpmSum = 0
+    let squaredRpmSum = 0
+    let bestRpm = 0
+    launches.forEach(({ rpm }) => {
+        rpmSum += rpm
+        squaredRpmSum += rpm * rpm
+        bestRpm = rpm > bestRpm ? rpm : bestRpm
+    })
+    return { count: launches.length, rpmSum, squaredRpmSum, bestRpm }
 }
 
 export function addLaunchTotals(totalsList: readonly LaunchTotals[]): LaunchTotals {

@@ -27,13 +27,10 @@ export function getGroupKey(record: TableRecord): string {
     return 'sessionId' in record ? record.sessionId : record.id
 }
 
-/** Keys are random UUIDs, so their last characters are enough for an even distribution. */
+/** Keys are random UUIDs, so their last two characters are enough for an even distribution. */
 function getShardIndex(groupKey: string): number {
-    let hash = 0
-    for (let index = Math.max(0, groupKey.length - 4); index < groupKey.length; index++) {
-        hash = hash * 31 + groupKey.charCodeAt(index)
-    }
-    return hash % SHARD_COUNT
+    const { length } = groupKey
+    return (groupKey.charCodeAt(length - 2) * 37 + groupKey.charCodeAt(length - 1)) % SHARD_COUNT
 }
 
 export function getGroup<Value>(table: RecordTable<Value>, groupKey: string): RecordGroup<Value> {
@@ -89,21 +86,18 @@ export function putRecords<Value extends TableRecord>(
     return putGroups(table, changedGroups)
 }
 
+/** Without a JIT, `concat` is several times faster than `flat` or a loop. */
+function concatenate<Value>(lists: readonly (readonly Value[])[]): Value[] {
+    return ([] as Value[]).concat(...lists)
+}
+
 /** Returns a function that lists the records which satisfy `predicate`, memoized per shard. */
 export function createTableFilter(predicate: (record: RecordMetadata & SyncState) => boolean) {
-    const filterShard = memoizeByReference((shard: Shard<RecordMetadata & SyncState>) => {
-        const matchingRecords = []
-        for (const group of Object.values(shard)) {
-            for (const record of group) {
-                if (predicate(record)) {
-                    matchingRecords.push(record)
-                }
-            }
-        }
-        return matchingRecords
-    })
+    const filterShard = memoizeByReference((shard: Shard<RecordMetadata & SyncState>) =>
+        concatenate(Object.values(shard)).filter(predicate),
+    )
     const filterTable = memoizeByReference((table: RecordTable<RecordMetadata & SyncState>) =>
-        table.flatMap(filterShard),
+        concatenate(table.map(filterShard)),
     )
     return filterTable as <Value extends RecordMetadata & SyncState>(
         table: RecordTable<Value>,

@@ -45,13 +45,14 @@ export async function loadUserData(store: KeyValueStore, userId: string): Promis
     const values = { ...EMPTY_USER_DATA.values }
     const groupsByType: Record<string, Map<string, RecordGroup<LocalRecord>>> = {}
     await visitEntries(store, getUserPrefix(userId), (keySuffix, value) => {
-        const [section, name = '', groupKey = ''] = keySuffix.split('/')
-        if (section === 'values') {
+        const name = keySuffix.split('/', 2)[1] ?? ''
+        if (keySuffix.startsWith('values/')) {
             Object.assign(values, { [name]: value })
             return
         }
+        const chunk = value as [LocalRecord, ...LocalRecord[]]
+        const groupKey = getGroupKey(chunk[0])
         const groups = (groupsByType[name] ??= new Map())
-        const chunk = value as LocalRecord[]
         groups.set(groupKey, groups.get(groupKey)?.concat(chunk) ?? chunk)
     })
     const tables = mapValues(groupsByType, groups => putGroups(EMPTY_TABLE, groups))
