@@ -24,7 +24,7 @@ export async function press(name: string | RegExp, role = 'button') {
     await advanceTime()
 }
 
-/** Presses the destructive button of a dialog, which ignores the double tap that opened it. */
+/** Presses the destructive button of a prompt, which ignores the double tap that opened it. */
 export async function confirmDialog(name: string | RegExp) {
     await advanceTime(DOUBLE_TAP_INTERVAL_MS)
     await press(name)

@@ -10,8 +10,10 @@ import { DAY_MS, MINUTE_MS, type TrendPoint } from './launchTrend'
 const RPM_STEPS = [100, 200, 500, 1000, 2000, 5000]
 const MAX_RPM_STEP = 10_000
 const MAX_SECTION_COUNT = 4
-/** Keeps the highest and the lowest point off the edges, and gives equal speeds an axis. */
-const RPM_MARGIN = 25
+/** Gives equal speeds an axis. */
+const MIN_RPM_MARGIN = 25
+/** A fraction of the spread. It keeps the dots of the highest and the lowest point off the edges. */
+const RELATIVE_RPM_MARGIN = 0.06
 
 export interface RpmAxis {
     minRpm: number
@@ -22,8 +24,10 @@ export interface RpmAxis {
 
 /** Returns the narrowest axis with round steps that contains `rpmValues`. */
 export function buildRpmAxis(rpmValues: readonly number[]): RpmAxis {
-    const lowestRpm = Math.max(0, Math.min(...rpmValues) - RPM_MARGIN)
-    const highestRpm = Math.max(...rpmValues) + RPM_MARGIN
+    const spreadRpm = Math.max(...rpmValues) - Math.min(...rpmValues)
+    const marginRpm = Math.max(MIN_RPM_MARGIN, spreadRpm * RELATIVE_RPM_MARGIN)
+    const lowestRpm = Math.max(0, Math.min(...rpmValues) - marginRpm)
+    const highestRpm = Math.max(...rpmValues) + marginRpm
     const step =
         RPM_STEPS.find(
             size =>

@@ -77,3 +77,7 @@ it.each([
 ])('gives the speeds %j an axis with round steps', (rpmValues, expectedLabels) => {
     expect(buildRpmAxis(rpmValues).labels).toEqual(expectedLabels)
 })
+
+it('keeps the lowest point of a wide spread off the bottom of the axis', () => {
+    expect(buildRpmAxis([8030, 11_500]).minRpm).toBe(6000)
+})

@@ -45,7 +45,7 @@ it('can be discarded for a new match', async () => {
     await restartApp()
 
     await press('Log match')
-    await press('Discard and start new')
+    await confirmDialog('Discard and start new')
 
     expect(getRadio('Jordan')).not.toBeChecked()
     expect(phone.select(selectUnfinishedMatch)).toBeNull()

@@ -31,6 +31,7 @@ export default function BattleRecordCard({ onPress }: BattleRecordCardProps) {
     const { width, fontScale } = useWindowDimensions()
     const isNarrow = width < NARROW_WINDOW_WIDTH
     const ringSize = isNarrow ? NARROW_RING_SIZE : RING_SIZE
+    const longNameVariant = isNarrow ? 'control' : 'number'
     const displayName = useAppSelector(selectDisplayName)
     const matches = useAppSelector(selectMatches)
     const counts = useAppSelector(selectOverallResultCounts)
@@ -64,7 +65,7 @@ export default function BattleRecordCard({ onPress }: BattleRecordCardProps) {
             </ProgressRing>
             <View style={styles.details}>
                 <Text
-                    variant={displayName.length > MAX_TITLE_NAME_LENGTH ? 'number' : 'title'}
+                    variant={displayName.length > MAX_TITLE_NAME_LENGTH ? longNameVariant : 'title'}
                     numberOfLines={3}
                 >
                     {displayName}
