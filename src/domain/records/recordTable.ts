@@ -1,7 +1,7 @@
 import { memoizeByReference } from '@ripline/domain/memoizeByReference'
 import type { RecordMetadata, SyncState } from '@ripline/types/records'
 
-const SHARD_COUNT = 64
+const SHARD_COUNT = 256
 
 type TableRecord = { id: string } | { id: string; sessionId: string }
 
@@ -14,7 +14,7 @@ export type RecordGroup<Value> = readonly Value[]
 export type Shard<Value> = Readonly<Record<string, RecordGroup<Value>>>
 
 /**
- * An immutable table of groups, split by a hash of the group key. A write copies one shard, and a
+ * An immutable table of groups, split by the group key. A write copies one shard, and a
  * function memoized per shard recomputes one, so neither slows down as the account grows.
  */
 export type RecordTable<Value> = readonly Shard<Value>[]
@@ -27,10 +27,9 @@ export function getGroupKey(record: TableRecord): string {
     return 'sessionId' in record ? record.sessionId : record.id
 }
 
-/** Keys are random UUIDs, so their last two characters are enough for an even distribution. */
+/** Keys are random UUIDs, so their last byte spreads them evenly. */
 function getShardIndex(groupKey: string): number {
-    const { length } = groupKey
-    return (groupKey.charCodeAt(length - 2) * 37 + groupKey.charCodeAt(length - 1)) % SHARD_COUNT
+    return parseInt(groupKey.slice(-2), 16) || 0
 }
 
 export function getGroup<Value>(table: RecordTable<Value>, groupKey: string): RecordGroup<Value> {
